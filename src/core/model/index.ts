@@ -1,0 +1,3 @@
+export type * from './recognition';
+export * from './redaction';
+export * from './scan';
