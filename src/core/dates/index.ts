@@ -1,0 +1,2 @@
+export type { CalendarDate } from './calendar';
+export { findDates, type DateMatch } from './findDates';

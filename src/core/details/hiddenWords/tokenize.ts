@@ -1,0 +1,26 @@
+import { foldText } from '../../text/foldText';
+import { getMatchSpan, type TextSpan } from '../../text/spans';
+import { LETTERS } from '../text/characters';
+
+export interface Token extends TextSpan {
+  foldedText: string;
+}
+
+// Punctuation inside a name or phrase, which print and recognition add and drop freely.
+const JOINER = String.raw`(?<=[${LETTERS}\d])[-‐‑–\u00ad'’_,<]{1,2}(?=[${LETTERS}\d\s]|$)`;
+// A machine-readable line joins the surname to the document and country codes: "P<UTORIVERA<<".
+const MRZ_PREFIX = String.raw`\b[PIVAC][A-Z<][A-Z]{3}(?=[A-Z<]{2,39}<<)`;
+// An upper-case letter after a lower-case one marks a dropped space: "AnaRivera".
+const WORD = `[${LETTERS}](?:(?![A-Z])[${LETTERS}]|(?<![a-z])[A-Z]){0,99}`;
+const SURROGATE_PAIR = String.raw`[\ud800-\udbff][\udc00-\udfff]`;
+const TOKEN_PATTERN = new RegExp(
+  String.raw`(${JOINER})|${MRZ_PREFIX}|${WORD}|\d{1,100}|${SURROGATE_PAIR}|\S`,
+  'g',
+);
+
+/** Splits `text` wherever a whole word may begin or end. Each CJK character or sign is a token. */
+export function tokenizeText(text: string): Token[] {
+  return Array.from(text.matchAll(TOKEN_PATTERN))
+    .filter(([, joiner]) => joiner === undefined)
+    .map((match) => ({ ...getMatchSpan(match), foldedText: foldText(match[0]) }));
+}

@@ -1,0 +1,63 @@
+import { clampBox, normalizeBox, padBox, uniteBoxes, type Box, type Size } from '../../geometry';
+import type { Detail } from '../../model';
+import { findOverlappingSpans, getSpanText, type TextSpan } from '../../text/spans';
+import { CJK_CHARACTER } from '../text/characters';
+import type { DetailSpan } from '../types';
+import { convertToPage } from './frame';
+import type { LayoutLine, PageLayout } from './pageLayout';
+
+/** In line heights. Word boxes can clip their first and last letters. */
+const PADDING_X = 0.4;
+const PADDING_Y = 0.18;
+/** In line heights. A position inside a word is only estimated. */
+const WORD_SPLIT_MARGIN = 0.25;
+
+const NARROW_CHARACTER = /[ijlftrI.,:;'|!/()-]/;
+const LOWER_CASE_LETTER = /[a-z]/;
+
+/** Relative to a digit. */
+function estimateCharacterWidth(character: string): number {
+  if (CJK_CHARACTER.test(character)) return 1.8;
+  if (NARROW_CHARACTER.test(character)) return 0.6;
+  return LOWER_CASE_LETTER.test(character) ? 0.9 : 1;
+}
+
+function estimateTextWidth(text: string): number {
+  return Array.from(text).reduce((sum, character) => sum + estimateCharacterWidth(character), 0);
+}
+
+function getWordPartBox(word: LayoutLine['words'][number], span: TextSpan): Box {
+  const { text, box } = word;
+  const getOffset = (position: number) =>
+    (box.w * estimateTextWidth(text.slice(0, position - word.start))) / estimateTextWidth(text);
+  const margin = WORD_SPLIT_MARGIN * box.h;
+  const left = span.start > word.start ? Math.max(0, getOffset(span.start) - margin) : 0;
+  const right = span.end < word.end ? Math.min(box.w, getOffset(span.end) + margin) : box.w;
+  return { ...box, x: box.x + left, w: right - left };
+}
+
+/** The part of `line` that `span` covers, in the line's text frame. */
+export function getSpanBox(line: LayoutLine, span: TextSpan): Box {
+  const words = findOverlappingSpans(line.words, span);
+  return words.length > 0 ? uniteBoxes(words.map((word) => getWordPartBox(word, span))) : line.box;
+}
+
+export function padTextBox(box: Box, lineHeight = box.h): Box {
+  return padBox(box, PADDING_X * lineHeight, PADDING_Y * lineHeight);
+}
+
+export function normalizeFrameBox(frameBox: Box, angle: number, pageSize: Size): Box {
+  return clampBox(normalizeBox(convertToPage(frameBox, angle), pageSize));
+}
+
+/** One padded detail for each line that `span` touches. */
+export function locateSpan(layout: PageLayout, span: DetailSpan): Detail[] {
+  return findOverlappingSpans(layout.lines, span).map((line) => ({
+    category: span.category,
+    box: normalizeFrameBox(padTextBox(getSpanBox(line, span)), line.angle, layout.size),
+    matchedText: getSpanText(layout.text, {
+      start: Math.max(span.start, line.start),
+      end: Math.min(span.end, line.end),
+    }),
+  }));
+}
