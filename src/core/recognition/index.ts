@@ -1,0 +1,2 @@
+export { findUprightTurns, getTextDirection, normalizeAngle } from './orientation';
+export { getPageText, sortInReadingOrder } from './readingOrder';
