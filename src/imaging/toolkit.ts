@@ -10,6 +10,7 @@ import type { EncodedImage } from '@/core/photos';
 import { readLocalUri } from '@/platform/readLocalUri';
 import { decodeImage, encodeJpeg } from './codec';
 import { runWithDisposal, runWithDisposalAsync, type Track } from './disposal';
+import { createCpuSurface, createImage, readArea } from './pixels';
 
 export { decodeImage, encodeJpeg } from './codec';
 export { runWithDisposal, runWithDisposalAsync, type Track } from './disposal';
@@ -27,14 +28,12 @@ export async function loadImage(uri: string): Promise<SkImage> {
 }
 
 /** Draws on a white CPU surface, so equal input gives equal pixels. The caller disposes of them. */
-export function renderImage({ width, height }: Size, draw: Draw): SkImage {
+export function renderImage(size: Size, draw: Draw): SkImage {
   return runWithDisposal((track) => {
-    const surface = Skia.Surface.Make(width, height);
-    if (!surface) throw new Error(`Surface.Make failed for ${width} × ${height} pixels`);
-    const canvas = track(surface).getCanvas();
+    const canvas = track(createCpuSurface(size)).getCanvas();
     canvas.clear(Skia.Color('white'));
     draw(canvas, track);
-    return surface.makeImageSnapshot();
+    return createImage(readArea(canvas, size));
   });
 }
 

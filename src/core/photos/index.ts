@@ -1,1 +1,4 @@
+export { ANALYSIS_PIXEL_COUNT, estimateIllumination } from './illumination/estimateIllumination';
+export { inspectPhoto, MAX_PHOTO_MEGAPIXELS, type PhotoProblem } from './inspectPhoto';
+export { getStoredPhotoSize, limitPixelCount, ORIGINAL_JPEG_QUALITY } from './photoSize';
 export type * from './types';

@@ -1,0 +1,31 @@
+import { imageMeta, type ImageMeta } from 'image-meta';
+import { COMPLETENESS_CHECKS } from './fileCompleteness';
+import type { PhotoFormat } from './types';
+
+export const MAX_PHOTO_MEGAPIXELS = 200;
+
+export type PhotoProblem = 'empty' | 'unsupported' | 'tooLarge' | 'damaged';
+
+function readHeader(bytes: Uint8Array): ImageMeta | null {
+  try {
+    return imageMeta(bytes);
+  } catch {
+    return null;
+  }
+}
+
+function isPhotoFormat(type: string | undefined): type is PhotoFormat {
+  return type !== undefined && type in COMPLETENESS_CHECKS;
+}
+
+/** Identifies a file by its content, without decoding any pixel. */
+export function inspectPhoto(
+  bytes: Uint8Array,
+): { format: PhotoFormat } | { problem: PhotoProblem } {
+  if (bytes.length === 0) return { problem: 'empty' };
+  const header = readHeader(bytes);
+  if (!header || !isPhotoFormat(header.type)) return { problem: 'unsupported' };
+  if (header.width * header.height > MAX_PHOTO_MEGAPIXELS * 1e6) return { problem: 'tooLarge' };
+  if (!COMPLETENESS_CHECKS[header.type](bytes)) return { problem: 'damaged' };
+  return { format: header.type };
+}

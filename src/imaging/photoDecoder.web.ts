@@ -1,0 +1,25 @@
+import { DETECTION_SIZE, type RgbaImage } from '@/core/edges';
+import { ORIGINAL_JPEG_QUALITY, type PhotoFile } from '@/core/photos';
+import { codecWorker, encodePixels } from '@/platform/codecWorker/client';
+import { readLocalUri } from '@/platform/readLocalUri';
+import { createImage } from './pixels';
+import type { DecodedPhoto } from './types';
+
+// In the browser, expo-image-manipulator resizes in a JavaScript loop and encodes a full-size PNG
+// for every result, both on the main thread. The codec worker does its job instead.
+
+export async function decodePhoto(file: PhotoFile): Promise<DecodedPhoto> {
+  const pixels = await codecWorker.run((codec) => codec.decodePhoto(file));
+  if (!pixels) throw new Error(`Decoding failed for a photo of format ${file.format}`);
+  return {
+    image: createImage(pixels),
+    encodeOriginal: () => encodePixels(pixels, ORIGINAL_JPEG_QUALITY),
+  };
+}
+
+export async function decodeFrame(uri: string): Promise<RgbaImage> {
+  const bytes = await readLocalUri(uri);
+  const pixels = await codecWorker.run((codec) => codec.decodeImage(bytes, DETECTION_SIZE));
+  if (!pixels) throw new Error(`Decoding failed for a frame of ${bytes.length} bytes`);
+  return pixels;
+}

@@ -1,0 +1,106 @@
+import {
+  ClipOp,
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkShader,
+  type SkSurface,
+} from '@shopify/react-native-skia';
+import type { RgbaImage } from '@/core/edges';
+import type { Size } from '@/core/geometry';
+import { runWithDisposalAsync } from './disposal';
+import { BYTES_PER_PIXEL, createCpuSurface, createImage, readArea } from './pixels';
+import { fillWithShader } from './sampling';
+
+/** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
+const MAX_TEXTURE_SIDE = 4096;
+const GPU_BAND_HEIGHT = 512;
+const CPU_BAND_HEIGHT = 128;
+
+/** Shared by all renders, because each offscreen surface opens a WebGL context in the browser. */
+let gpuSurface: SkSurface | null = null;
+
+function getGpuSurface(): SkSurface | null {
+  try {
+    return (gpuSurface ??= Skia.Surface.MakeOffscreen(MAX_TEXTURE_SIDE, GPU_BAND_HEIGHT));
+  } catch {
+    return null;
+  }
+}
+
+/** A lost GPU context reports no error; it only stops changing the pixels that are read back. */
+function isSurfaceWorking(surface: SkSurface): boolean {
+  return [0, 255].every((level) => {
+    const color = Skia.Color(`rgb(${level}, 0, 0)`);
+    const pixel = drawAndRead(surface, { width: 1, height: 1 }, (canvas) => canvas.clear(color));
+    return pixel.data[0] === level;
+  });
+}
+
+function drawAndRead(surface: SkSurface, size: Size, draw: (canvas: SkCanvas) => void): RgbaImage {
+  const canvas = surface.getCanvas();
+  canvas.save();
+  canvas.clipRect({ x: 0, y: 0, ...size }, ClipOp.Intersect, false);
+  draw(canvas);
+  canvas.restore();
+  return readArea(canvas, size);
+}
+
+function yieldToEventLoop(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+async function renderInBands(
+  surface: SkSurface,
+  shader: SkShader,
+  { width, height }: Size,
+): Promise<RgbaImage> {
+  const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
+  for (let top = 0; top < height; top += surface.height()) {
+    await yieldToEventLoop();
+    const bandSize = { width, height: Math.min(surface.height(), height - top) };
+    const band = drawAndRead(surface, bandSize, (canvas) => {
+      canvas.translate(0, -top);
+      fillWithShader(canvas, shader);
+    });
+    data.set(band.data, top * width * BYTES_PER_PIXEL);
+  }
+  return { width, height, data };
+}
+
+/** Returns null when there is no GPU, or its context has been lost. */
+async function renderOnGpu(shader: SkShader, size: Size): Promise<RgbaImage | null> {
+  const surface = getGpuSurface();
+  if (!surface) return null;
+  try {
+    const pixels = await renderInBands(surface, shader, size);
+    if (isSurfaceWorking(surface)) return pixels;
+  } catch {
+    // Reading fails once Skia has noticed the loss, which is handled in the same way.
+  }
+  gpuSurface = null;
+  return null;
+}
+
+function renderOnCpu(shader: SkShader, size: Size): Promise<RgbaImage> {
+  return runWithDisposalAsync((track) => {
+    const surface = track(createCpuSurface({ width: size.width, height: CPU_BAND_HEIGHT }));
+    return renderInBands(surface, shader, size);
+  });
+}
+
+/**
+ * Evaluates `shader`, whose largest input image has `inputSize`, into an image that the caller
+ * disposes of. It works in horizontal bands and lets the UI handle events between them.
+ */
+export async function renderShader(
+  shader: SkShader,
+  inputSize: Size,
+  outputSize: Size,
+): Promise<SkImage> {
+  const fitsGpu = [inputSize, outputSize].every(
+    ({ width, height }) => Math.max(width, height) <= MAX_TEXTURE_SIDE,
+  );
+  const gpuPixels = fitsGpu ? await renderOnGpu(shader, outputSize) : null;
+  return createImage(gpuPixels ?? (await renderOnCpu(shader, outputSize)));
+}

@@ -1,0 +1,27 @@
+import type { RgbaImage } from '@/core/edges';
+import type { PageAdjustments, PageFilter, ScanMode } from '@/core/model';
+import type { RenderedPage } from '@/core/photos';
+import { loadImaging, queuePhotoTask } from './imagingModule';
+
+export function renderPage(
+  originalUri: string,
+  adjustments: PageAdjustments,
+  mode: ScanMode,
+): Promise<RenderedPage> {
+  return queuePhotoTask((imaging) => imaging.renderPage(originalUri, adjustments, mode));
+}
+
+/** Returns a small data: URI of the page under each filter. */
+export function renderFilterPreviews(
+  originalUri: string,
+  adjustments: PageAdjustments,
+  mode: ScanMode,
+): Promise<Record<PageFilter, string>> {
+  return queuePhotoTask((imaging) => imaging.renderFilterPreviews(originalUri, adjustments, mode));
+}
+
+/** Returns an upright camera frame with a long side of `DETECTION_SIZE`. */
+export async function readFramePixels(uri: string): Promise<RgbaImage> {
+  const { decodeFrame } = await loadImaging();
+  return decodeFrame(uri);
+}
