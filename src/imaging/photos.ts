@@ -1,3 +1,8 @@
 export { decodeFrame, decodePhoto } from './photoDecoder';
-export { processPhoto, type ImportedPhoto, type ImportOptions } from './processPhoto';
+export {
+  processPhoto,
+  warmUpProcessing,
+  type ImportedPhoto,
+  type ImportOptions,
+} from './processPhoto';
 export { renderFilterPreviews, renderPage } from './renderPage';

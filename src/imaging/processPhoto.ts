@@ -2,10 +2,12 @@ import { findPageCorners } from '@/core/edges';
 import { FULL_FRAME } from '@/core/geometry';
 import type { PageAdjustments, ScanMode } from '@/core/model';
 import type { EncodedImage, QualityIssue, RenderedPage } from '@/core/photos';
-import { runWithDisposalAsync } from './disposal';
 import { createPageSource, renderPageSource } from './renderPage';
 import { createPixelSource } from './sampling';
+import { renderImage, runWithDisposalAsync } from './toolkit';
 import type { DecodedPhoto } from './types';
+
+const WARM_UP_SIZE = { width: 96, height: 128 };
 
 export interface ImportOptions {
   mode: ScanMode;
@@ -43,4 +45,14 @@ export function processPhoto(photo: DecodedPhoto, options: ImportOptions): Promi
     ]);
     return { original, ...extractedPage };
   });
+}
+
+/** Processes a blank photo, which starts the codecs, opens the GPU surface and compiles the shader. */
+export async function warmUpProcessing(): Promise<void> {
+  await runWithDisposalAsync((track) =>
+    extractPage(track(renderImage(WARM_UP_SIZE, () => {})), {
+      mode: 'document',
+      detectEdges: true,
+    }),
+  );
 }

@@ -30,3 +30,8 @@ export function importPhoto(source: PhotoSource, options: ImportOptions): Promis
     return processPhoto(photo, options);
   });
 }
+
+/** Call while the user is still choosing a photo. A failure is left for the import to report. */
+export function warmUpPhotoImport(): Promise<void> {
+  return queuePhotoTask((imaging) => imaging.warmUpProcessing()).catch(() => {});
+}
