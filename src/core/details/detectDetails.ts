@@ -1,23 +1,59 @@
-import { clampBox, padBox } from '../geometry';
+import { getBoxArea, getCoverage } from '../geometry';
 import type { Detail, PageRecognition, ScanMode } from '../model';
-import { findDetailSpans } from './findDetailSpans';
-import { buildPageLayout } from './layout/pageLayout';
+import { analyzeText } from './analyzeText';
+import { findScanSpans } from './findDetailSpans';
+import { buildPageLayout, type PageLayout } from './layout/pageLayout';
 import { locateSpan } from './layout/spanBoxes';
+import { findCaptionedFields } from './regions/captionedFields';
+import { findMrzZones } from './regions/mrzZones';
+import { findPictures } from './regions/pictures';
+import type { AnalyzedText, DetailSpan } from './types';
 
+/** The long side of an ID-1 card over its short side. */
+const CARD_ASPECT_RATIO = 85.6 / 54;
+const CARD_ASPECT_TOLERANCE = 0.08;
+const MIN_REDUNDANT_COVERAGE = 0.99;
+
+function isCardShaped({ width, height }: PageRecognition): boolean {
+  const aspectRatio = Math.max(width, height) / Math.min(width, height);
+  return Math.abs(aspectRatio - CARD_ASPECT_RATIO) <= CARD_ASPECT_TOLERANCE;
+}
+
+function locateTextDetails(layout: PageLayout, analysis: AnalyzedText, spans: DetailSpan[]) {
+  const regions = [
+    ...findMrzZones(layout),
+    ...(analysis.isIdentityDocument
+      ? findCaptionedFields({ layout, labels: analysis.labels, spans })
+      : []),
+  ];
+  const isRedundant = ({ box }: Detail) =>
+    regions.some((region) => getCoverage(box, region.box) >= MIN_REDUNDANT_COVERAGE);
+  const spanDetails = spans.flatMap((span) => locateSpan(layout, span));
+  return [...spanDetails.filter((detail) => !isRedundant(detail)), ...regions];
+}
+
+/** Finds the personal details of a whole scan: one list a page, with boxes ready to paint. */
 export function detectDetails(
   pages: readonly PageRecognition[],
-  _options: { mode: ScanMode },
+  { mode }: { mode: ScanMode },
 ): Detail[][] {
-  return pages.map((page) => {
-    const layout = buildPageLayout(page);
-    return [
-      ...findDetailSpans(layout.text).flatMap((span) => locateSpan(layout, span)),
-      ...page.faces.map((box): Detail => ({
-        category: 'face',
-        box: clampBox(padBox(box, box.w / 4, box.h / 2)),
-        matchedText: null,
-      })),
-      ...page.barcodes.map((box): Detail => ({ category: 'barcode', box, matchedText: null })),
-    ];
-  });
+  const layouts = pages.map(buildPageLayout);
+  const analyses: AnalyzedText[] = [];
+  for (const [index, page] of pages.entries()) {
+    // The back of a card often has nothing that says what it is.
+    const isCardBack = index > 0 && analyses[index - 1].isIdentityDocument && isCardShaped(page);
+    analyses.push(
+      analyzeText(layouts[index].text, {
+        layout: layouts[index],
+        hasFace: page.faces.length > 0,
+        isIdentityDocument: mode === 'id' || isCardBack,
+      }),
+    );
+  }
+  return findScanSpans(analyses).map((spans, index) =>
+    [
+      ...findPictures(pages[index]),
+      ...locateTextDetails(layouts[index], analyses[index], spans),
+    ].filter(({ box }) => getBoxArea(box) > 0),
+  );
 }

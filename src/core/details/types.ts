@@ -1,6 +1,27 @@
+import type { DateMatch } from '../dates';
 import type { DetectionCategory } from '../model';
 import type { TextSpan } from '../text/spans';
+import type { Label } from './labels/labelKinds';
+import type { LabelLookup } from './labels/labelLookup';
 
 export interface DetailSpan extends TextSpan {
   category: DetectionCategory;
+}
+
+/** The text of one page, with what all recognizers share. Its strings have equal lengths. */
+export interface AnalyzedText {
+  text: string;
+  foldedText: string;
+  /** `text` with its labels, dates and quantities masked. */
+  valueText: string;
+  labels: Label[];
+  dates: DateMatch[];
+  isIdentityDocument: boolean;
+  findDateLabels: LabelLookup;
+  findNumberLabels: LabelLookup;
+}
+
+export interface Recognizer {
+  category: DetectionCategory;
+  findSpans(analysis: AnalyzedText): TextSpan[];
 }

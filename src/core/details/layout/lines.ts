@@ -1,6 +1,7 @@
 import { scaleBox, uniteBoxes, type Box } from '../../geometry';
 import { getMedian } from '../../math';
 import type { PageRecognition, TextBlock, TextWord } from '../../model';
+import { splitWhere } from '../splitWhere';
 import { convertToFrame, getHorizontalOverlap } from './frame';
 import { createNeighborIndex, groupChains } from './neighbors';
 
@@ -10,6 +11,9 @@ export interface Line {
   box: Box;
   angle: number;
 }
+
+/** Stands for a line that an engine saw and could not read. */
+export const UNREADABLE_TEXT = '\ufffd';
 
 /** In line heights. */
 const MAX_WORD_GAP = 1.6;
@@ -26,14 +30,8 @@ function createLine(words: TextWord[], angle: number): Line {
   return { words, angle, box: uniteBoxes(words.map(({ box }) => box)) };
 }
 
-function splitAtColumnGaps(words: readonly TextWord[]): TextWord[][] {
-  const groups: TextWord[][] = [];
-  for (const [index, word] of words.entries()) {
-    const gap = index === 0 ? Infinity : -getHorizontalOverlap(words[index - 1].box, word.box);
-    if (gap <= MAX_WORD_GAP * word.box.h) groups[groups.length - 1].push(word);
-    else groups.push([word]);
-  }
-  return groups;
+function isColumnGap({ box: left }: TextWord, { box: right }: TextWord): boolean {
+  return -getHorizontalOverlap(left, right) > MAX_WORD_GAP * Math.max(left.h, right.h);
 }
 
 function canJoin({ box: left }: Line, { box: right }: Line): boolean {
@@ -49,10 +47,11 @@ export function buildLines(page: PageRecognition): Line[] {
   const skew = getPageSkew(page.textBlocks);
   const fragments = page.textBlocks.flatMap((block) => {
     const angle = skew + (Math.round((block.angle - skew) / 90) % 4) * 90;
-    const words = (block.words.length > 0 ? block.words : [block])
-      .filter(({ text }) => text.trim() !== '')
-      .map(({ text, box }) => ({ text, box: convertToFrame(scaleBox(box, page), angle) }));
-    return splitAtColumnGaps(words).map((group) => createLine(group, angle));
+    const words = (block.words.length > 0 ? block.words : [block]).map(({ text, box }) => ({
+      text: text || UNREADABLE_TEXT,
+      box: convertToFrame(scaleBox(box, page), angle),
+    }));
+    return splitWhere(words, isColumnGap).map((group) => createLine(group, angle));
   });
 
   const neighbors = createNeighborIndex(fragments);

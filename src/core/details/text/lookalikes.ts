@@ -1,6 +1,4 @@
 const LOOKALIKES: Record<string, string> = {
-  rn: 'm',
-  vv: 'w',
   '0': 'o',
   '1': 'i',
   l: 'i',
@@ -8,11 +6,10 @@ const LOOKALIKES: Record<string, string> = {
   '2': 'z',
   '5': 's',
   '8': 'b',
-  c: 'e',
 };
-const LOOKALIKE_PATTERN = /rn|vv|[01l|258c]/g;
+const LOOKALIKE_PATTERN = new RegExp(`[${Object.keys(LOOKALIKES).join('')}]`, 'g');
 
-/** Maps the characters of `foldedText` that recognition confuses to one of each group. */
+/** Maps the characters that recognition confuses to one of each group. Keeps the length. */
 export function mergeLookalikes(foldedText: string): string {
-  return foldedText.replace(LOOKALIKE_PATTERN, (characters) => LOOKALIKES[characters]);
+  return foldedText.replace(LOOKALIKE_PATTERN, (character) => LOOKALIKES[character]);
 }

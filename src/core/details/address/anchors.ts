@@ -1,0 +1,84 @@
+import { getSpanText } from '../../text/spans';
+import type { AnalyzedText } from '../types';
+import type { AddressSegment } from './features';
+
+const LOOKBEHIND_LENGTH = 30;
+const PLACE_PREPOSITION = /\b(?:at|on|to|in|from|of|near) $/;
+const STREET_PREPOSITION = /\b(?:at|on) $/;
+const INTERSECTION = /\b(?:the )?(?:corner|intersection|junction) of $/;
+// "75011 Paris", "CH-8001 Zürich", "00-950 Warszawa", "1200-195 Lisboa".
+const POSTAL_CODE_AND_TOWN = /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4}-\d{3}) \D{3,30}$/;
+const YEAR = /^(?:19|20)\d\d$/;
+
+function getTextBefore({ foldedText }: AnalyzedText, { start }: AddressSegment): string {
+  return foldedText.slice(Math.max(0, start - LOOKBEHIND_LENGTH), start);
+}
+
+/** The length of a phrase such as "the corner of" that ends where `segment` starts, or 0. */
+export function getIntersectionPrefixLength(analysis: AnalyzedText, segment: AddressSegment) {
+  return INTERSECTION.exec(getTextBefore(analysis, segment))?.[0].length ?? 0;
+}
+
+export function hasAddressLabel(analysis: AnalyzedText, segment: AddressSegment): boolean {
+  const labelKinds = analysis.findNumberLabels(segment);
+  return labelKinds.includes('address') || labelKinds.includes('addressContext');
+}
+
+export function isLocality(segment: AddressSegment): boolean {
+  return segment.hasPostalCode || segment.hasPlainPostalCode || segment.isCountry;
+}
+
+function isStreetAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
+  const segment = block[index];
+  if (segment.hasNumber || analysis.isIdentityDocument) return true;
+  const [next, afterNext] = block.slice(index + 1, index + 3);
+  return (
+    [block[index - 1], next].some((other) =>
+      other?.tokens.every(({ kind }) => kind === 'number'),
+    ) ||
+    [next, afterNext].some((other) => other && isLocality(other)) ||
+    STREET_PREPOSITION.test(getTextBefore(analysis, segment)) ||
+    hasAddressLabel(analysis, segment)
+  );
+}
+
+/** "12 Mill Hill" and "Via Roma 5" are streets, where "2 Hard Drive 500GB" is not. */
+function hasStreetWordOrder({ tokens }: AddressSegment): boolean {
+  const kinds = tokens.map(({ kind }) => kind);
+  const firstWordKind = kinds.find((kind) => kind !== 'number');
+  const lastKind = kinds[kinds.length - 1];
+  return (
+    (kinds[0] === 'number' && lastKind === 'ambiguousStreetType') ||
+    (firstWordKind === 'ambiguousStreetType' && lastKind === 'number')
+  );
+}
+
+function isNumberedNameAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number) {
+  const segment = block[index];
+  if (segment.hasAmbiguousStreet && hasStreetWordOrder(segment)) return true;
+  if (hasAddressLabel(analysis, segment)) return true;
+  const following = block.slice(index + 1, index + 4);
+  if (following.some(({ isCountry }) => isCountry)) return true;
+  if (POSTAL_CODE_AND_TOWN.test(getSpanText(analysis.text, segment))) return true;
+
+  const numbers = segment.tokens.filter(({ kind }) => kind === 'number');
+  if (numbers.every(({ foldedText }) => YEAR.test(foldedText))) return false;
+  const isSpecific = numbers.length > 1 || segment.hasAmbiguousStreet || following.some(isLocality);
+  const preposition = isSpecific ? PLACE_PREPOSITION : STREET_PREPOSITION;
+  return preposition.test(getTextBefore(analysis, segment));
+}
+
+/** True when the segment at `index` shows that `block`, a run of linked segments, has an address. */
+export function isAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
+  const segment = block[index];
+  if (segment.hasUnit || segment.hasPostalCode) return true;
+  if (block[index + 1]?.link === 'conjunction' && getIntersectionPrefixLength(analysis, segment)) {
+    return true;
+  }
+  if (segment.hasStreet) return isStreetAnchor(analysis, block, index);
+  if (segment.isExcluded) return false;
+  if (segment.isNumberedName) return isNumberedNameAnchor(analysis, block, index);
+  // A form's field holds an address even if it has no number: "Address: Rose Cottage, Elm".
+  const isFieldValue = getTextBefore(analysis, segment).trimEnd().endsWith(':');
+  return isFieldValue && analysis.findNumberLabels(segment).includes('address');
+}

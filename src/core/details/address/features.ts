@@ -1,0 +1,99 @@
+import { states } from 'mrz';
+import { getMonthsByName } from '../../dates/monthNames';
+import { foldCharacters } from '../../text/foldCharacters';
+import { countDigits, hasDigit } from '../text/characters';
+import { NUMBERED_NOUNS } from '../vocabulary/commonWords';
+import { COUNTRY_NAMES, REGION_CODES } from '../vocabulary/regions';
+import { createTermSet } from '../vocabulary/terms';
+import type { Segment } from './segments';
+import type { Token, TokenKind } from './tokens';
+
+/** What a segment contributes to an address. */
+export interface AddressSegment extends Segment {
+  hasNumber: boolean;
+  /** A street type with a name. */
+  hasStreet: boolean;
+  /** Its type is also an ordinary word: "Mill Hill", "Via Roma". */
+  hasAmbiguousStreet: boolean;
+  /** An apartment or post box with its number. */
+  hasUnit: boolean;
+  /** In a format that nothing else has. */
+  hasPostalCode: boolean;
+  /** Three to six digits beside a name, or alone: a postal code only near other evidence. */
+  hasPlainPostalCode: boolean;
+  isCountry: boolean;
+  /** A name with a number before or after it, as a street without a known type has. */
+  isNumberedName: boolean;
+  /** Too long for a line of an address, or a phone number. */
+  isExcluded: boolean;
+}
+
+const COUNTRIES = new Set([
+  ...createTermSet(COUNTRY_NAMES),
+  ...Object.values(states).map((name) => foldCharacters(name).split(/ \(|,/)[0]),
+]);
+const NUMBERED_NOUN_SET = createTermSet(NUMBERED_NOUNS);
+
+function listCodes(codes: string): string {
+  return Array.from(createTermSet({ codes })).join('|').toUpperCase();
+}
+
+const POSTAL_CODE_FORMATS = {
+  au: String.raw`(?:${listCodes(REGION_CODES.au)}) \d{4}$`,
+  br: String.raw`CEP \d{5}-\d{3}`,
+  ca: String.raw`[A-Z]\d[A-Z] ?\d[A-Z]\d`,
+  gb: String.raw`[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}`,
+  nl: String.raw`^[1-9]\d{3} ?[A-Z]{2} [A-Z][a-z]{1,30}`,
+  us: String.raw`(?:${listCodes(REGION_CODES.us)}) \d{5}(?:-\d{4})?`,
+};
+const POSTAL_CODE = new RegExp(
+  String.raw`(?:^| )(?:${Object.values(POSTAL_CODE_FORMATS).join('|')})(?: |$)`,
+);
+const MILITARY_POSTAL_CODE = /\b[adf]po a[aep] \d{5}/;
+const PLAIN_POSTAL_CODE =
+  /^(?:[a-z]{1,2}-?)?(?:\d{3,6}|\d{2,5}-\d{3,4})$|^[a-z]{1,2}\d[a-z\d]?\d[a-z]{2}$/;
+const POST_BOX = /\b(?:p ?[o0]|post|post office|gpo) box \d|\bunit \d{1,5} box \d/;
+
+const MAX_WORD_COUNT = 7;
+const MIN_PHONE_DIGIT_COUNT = 7;
+const MIN_NAME_LENGTH = 3;
+
+function isProperName({ kind, foldedText }: Token): boolean {
+  return (
+    (kind === 'name' || kind === 'ambiguousStreetType') && foldedText.length >= MIN_NAME_LENGTH
+  );
+}
+
+function isNumberedNoun({ foldedText }: Token): boolean {
+  return NUMBERED_NOUN_SET.has(foldedText) || getMonthsByName(foldedText).length > 0;
+}
+
+export function describeSegment(text: string, segment: Segment): AddressSegment {
+  const { tokens } = segment;
+  const hasKind = (...kinds: TokenKind[]) => tokens.some(({ kind }) => kinds.includes(kind));
+  const joinFolded = (group: Token[]) => group.map(({ foldedText }) => foldedText).join(' ');
+  const foldedText = joinFolded(tokens);
+  const printedText = tokens.map(({ start, end }) => text.slice(start, end)).join(' ');
+  const words = tokens.filter(({ kind }) => kind !== 'number');
+  const outerTokens = [tokens[0], tokens[tokens.length - 1]];
+  const isPhoneNumber =
+    words.length === 0 && tokens.length > 1 && countDigits(foldedText) >= MIN_PHONE_DIGIT_COUNT;
+
+  return {
+    ...segment,
+    hasNumber: hasDigit(foldedText),
+    hasStreet:
+      hasKind('compoundStreet') ||
+      (hasKind('leadingStreetType', 'trailingStreetType') && tokens.length > 1),
+    hasAmbiguousStreet: hasKind('ambiguousStreetType') && words.length > 1,
+    hasUnit:
+      POST_BOX.test(foldedText) ||
+      tokens.some(({ kind }, index) => kind === 'unitType' && tokens[index + 1]?.kind === 'number'),
+    hasPostalCode: POSTAL_CODE.test(printedText) || MILITARY_POSTAL_CODE.test(foldedText),
+    hasPlainPostalCode: outerTokens.some((token) => PLAIN_POSTAL_CODE.test(token.foldedText)),
+    isCountry: COUNTRIES.has(joinFolded(words)),
+    isNumberedName:
+      hasKind('number') && words.some((word) => isProperName(word) && !isNumberedNoun(word)),
+    isExcluded: words.length > MAX_WORD_COUNT || isPhoneNumber,
+  };
+}

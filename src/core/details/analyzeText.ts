@@ -1,0 +1,47 @@
+import { findDates } from '../dates';
+import { foldCharacters } from '../text/foldCharacters';
+import { removeOverlaps } from '../text/spans';
+import { isIdentityText } from './isIdentityText';
+import { findLabels } from './labels/findLabels';
+import { DATE_LABEL_KINDS, NUMBER_LABEL_KINDS, type LabelKind } from './labels/labelKinds';
+import { createLabelLookup } from './labels/labelLookup';
+import { findNumberedFields } from './labels/numberedFields';
+import type { PageLayout } from './layout/pageLayout';
+import { normalizeSigns } from './text/characters';
+import { maskSpans } from './text/maskSpans';
+import { findQuantities } from './text/quantities';
+import type { AnalyzedText } from './types';
+
+interface PageContext {
+  layout?: PageLayout;
+  hasFace?: boolean;
+  /** Set when the page is known to be an identity document, whatever its text. */
+  isIdentityDocument?: boolean;
+}
+
+export function analyzeText(sourceText: string, context: PageContext = {}): AnalyzedText {
+  const text = normalizeSigns(sourceText);
+  const foldedText = foldCharacters(text);
+  const dates = findDates(text);
+  const wordLabels = findLabels(text);
+  const isIdentityDocument =
+    context.isIdentityDocument || isIdentityText(text, wordLabels, context.hasFace ?? false);
+  const labels = isIdentityDocument
+    ? removeOverlaps([...wordLabels, ...findNumberedFields(maskSpans(foldedText, dates))])
+    : wordLabels;
+
+  const createLookup = (kinds: readonly LabelKind[]) => {
+    const competingLabels = labels.filter(({ kind }) => kinds.includes(kind));
+    return createLabelLookup(text, competingLabels, context.layout);
+  };
+  return {
+    text,
+    foldedText,
+    valueText: maskSpans(text, [...labels, ...dates, ...findQuantities(foldedText)]),
+    labels,
+    dates,
+    isIdentityDocument,
+    findDateLabels: createLookup(DATE_LABEL_KINDS),
+    findNumberLabels: createLookup(NUMBER_LABEL_KINDS),
+  };
+}

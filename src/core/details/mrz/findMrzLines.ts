@@ -1,0 +1,37 @@
+import { findPatternSpans, getSpanText, type TextSpan } from '../../text/spans';
+
+// Recognition reads the filler as several other signs, and as ">" in a line it took for inverted.
+const FILLER_LOOKALIKE = /[>«‹〈く≤]/g;
+const RUN = /[A-Za-z\d<>«‹〈く≤]{1,90}(?: (?![A-Z]?[a-z]{2})[A-Za-z\d<>«‹〈く≤]{1,90}){0,12}/g;
+
+const MIN_LENGTH = 12;
+const MAX_LOWER_CASE_SHARE = 0.25;
+const MRZ_SIGNS = [
+  /[A-Z\d]{2}<<[A-Z\d<]|<<<\d/,
+  /[A-Z\d]{6}<[A-Z\d]|[A-Z\d]<[A-Z\d]{6}/,
+  // Birth date, check digit, sex, expiry date.
+  /\d{7}[MFX]\d{7}|[A-Z]{3}\d{7}[MFX]\d{3}/,
+  // Document number, check digit, nationality, birth date.
+  /^[A-Z\d]{9}\d[A-Z]{3}\d\d[01]\d[0-3]\d/,
+  // The single line of a European driving licence.
+  /^D1[A-Z]{3}[A-Z\d]{20}/,
+];
+
+/** Upper case, without spaces, and with "<" as the only filler. */
+export function normalizeMrzLine(text: string): string {
+  return text.replace(/ /g, '').replace(FILLER_LOOKALIKE, '<').toUpperCase();
+}
+
+function isMrzLine(text: string): boolean {
+  if (text.length < MIN_LENGTH) return false;
+  const lowerCaseCount = text.replace(/[^a-z]/g, '').length;
+  if (lowerCaseCount > MAX_LOWER_CASE_SHARE * text.length) return false;
+  // A lone sign between spaces is a comparison: "CHOLESTEROL < 200".
+  const line = normalizeMrzLine(text.replace(/(?<![<>]) [<>](?![<>])/g, ' '));
+  return MRZ_SIGNS.some((sign) => sign.test(line));
+}
+
+/** Finds machine-readable lines by their look alone. Check digits play no part. */
+export function findMrzLines(text: string): TextSpan[] {
+  return findPatternSpans(text, RUN).filter((span) => isMrzLine(getSpanText(text, span)));
+}

@@ -1,0 +1,16 @@
+import { LETTERS } from '../text/characters';
+import { createPatternRecognizer } from './patternRecognizer';
+
+const LOCAL_CHARACTER = String.raw`[${LETTERS}\d._%+'-]`;
+const LOCAL_PART = `(?<!${LOCAL_CHARACTER})${LOCAL_CHARACTER}{1,64}`;
+const DOMAIN_LABEL = String.raw`[${LETTERS}\d-]{1,63}`;
+const DOMAIN = String.raw`${DOMAIN_LABEL}(?:\.${DOMAIN_LABEL}){0,5}`;
+// Recognition adds spaces around signs, and reads a dot as a comma or not at all.
+const MISREAD_ENDING = String.raw`(?: ?[.,] ?| )(?:com|org|net|edu|gov)\b`;
+const AT_DOMAIN = String.raw` ?[@©] ?${DOMAIN}(?:${MISREAD_ENDING}|\.[a-z]{2,24})`;
+
+export const emailRecognizer = createPatternRecognizer({
+  category: 'email',
+  source: 'text',
+  pattern: new RegExp(String.raw`${LOCAL_PART}(?:${AT_DOMAIN}|@[a-z-]{5,63}\b)`, 'gi'),
+});

@@ -1,0 +1,123 @@
+import type { Box } from '../../geometry';
+import type { Detail } from '../../model';
+import { findOverlappingSpans, getSpanText } from '../../text/spans';
+import type { Label } from '../labels/labelKinds';
+import { getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
+import type { LayoutLine, PageLayout } from '../layout/pageLayout';
+import { getSpanBox, locateSpan, normalizeFrameBox } from '../layout/spanBoxes';
+import { CJK_CHARACTER, hasDigit } from '../text/characters';
+import type { DetailSpan } from '../types';
+
+// On an identity document a caption's value is personal whatever was read there, or even when
+// nothing was. These rules find it by position alone.
+
+type FieldCategory = 'address' | 'birthDate' | 'idNumber';
+
+interface IdentityPage {
+  layout: PageLayout;
+  labels: readonly Label[];
+  spans: readonly DetailSpan[];
+}
+
+interface Caption {
+  category: FieldCategory;
+  line: LayoutLine;
+  /** Where its last translation ends. */
+  end: number;
+  box: Box;
+}
+
+const MAX_ADDRESS_LINE_COUNT = 4;
+/** In line heights. */
+const MAX_GAP_BELOW = 1.2;
+const MAX_GAP_BESIDE = 5;
+/** The assumed size of a value that was not seen, in heights of its caption. */
+const UNREAD_VALUE_WIDTH = 11;
+const UNREAD_VALUE_HEIGHT = 1.8;
+// Three lower-case words in a row make a sentence: "report any change of address".
+const SENTENCE = /(?:^| )[a-z]{2,20} [a-z]{2,20} [a-z]{2,20}(?: |$)/;
+
+function findCaptions({ layout, labels }: IdentityPage, category: FieldCategory): Caption[] {
+  return layout.lines.flatMap((line) => {
+    const lineLabels = findOverlappingSpans(labels, line).filter(({ kind }) => kind === category);
+    if (lineLabels.length === 0 || SENTENCE.test(getSpanText(layout.text, line))) return [];
+    const span = { start: lineLabels[0].start, end: lineLabels[lineLabels.length - 1].end };
+    return [{ category, line, end: span.end, box: getSpanBox(line, span) }];
+  });
+}
+
+/** True unless `line` is a caption, or holds a detail of another category. */
+function canHoldValue(page: IdentityPage, line: LayoutLine, category: FieldCategory): boolean {
+  return (
+    findOverlappingSpans(page.labels, line).length === 0 &&
+    findOverlappingSpans(page.spans, line).every((span) => span.category === category)
+  );
+}
+
+function findLineBelow({ layout }: IdentityPage, line: LayoutLine, range = line.box) {
+  const below = layout.neighbors.findBelow(line, range);
+  const maxGap = MAX_GAP_BELOW * Math.max(line.box.h, below?.box.h ?? 0);
+  return below && -getVerticalOverlap(line.box, below.box) <= maxGap ? below : undefined;
+}
+
+function findValueLine(page: IdentityPage, { category, line, box }: Caption) {
+  const right = page.layout.neighbors.findRight(line);
+  const isBeside = right && -getHorizontalOverlap(box, right.box) <= MAX_GAP_BESIDE * box.h;
+  return [isBeside ? right : undefined, findLineBelow(page, line, box)].find(
+    (candidate) => candidate && canHoldValue(page, candidate, category),
+  );
+}
+
+function findAddressField(page: IdentityPage, caption: Caption): Detail[] {
+  const rest = { start: caption.end, end: caption.line.end };
+  const restText = getSpanText(page.layout.text, rest);
+  const hasInlineValue =
+    findOverlappingSpans(page.labels, rest).length === 0 &&
+    (hasDigit(restText) ||
+      CJK_CHARACTER.test(restText) ||
+      /^(?: ?: ?\S| ?[A-Z]{3})/.test(restText));
+
+  const valueSpans = hasInlineValue ? [rest] : [];
+  let line = hasInlineValue ? findLineBelow(page, caption.line) : findValueLine(page, caption);
+  while (
+    line &&
+    valueSpans.length < MAX_ADDRESS_LINE_COUNT &&
+    canHoldValue(page, line, 'address')
+  ) {
+    valueSpans.push(line);
+    line = findLineBelow(page, line);
+  }
+  return valueSpans.flatMap(({ start, end }) =>
+    locateSpan(page.layout, { category: 'address', start, end }),
+  );
+}
+
+/** Under the caption when there is room for a value, and otherwise beside it. */
+function getUnreadValueBox(page: IdentityPage, { line, box }: Caption): Box {
+  const w = UNREAD_VALUE_WIDTH * box.h;
+  const h = UNREAD_VALUE_HEIGHT * box.h;
+  const isBeside =
+    getSpanText(page.layout.text, line).endsWith(':') || findLineBelow(page, line, box);
+  return isBeside
+    ? { x: line.box.x + line.box.w, y: box.y + (box.h - h) / 2, w, h }
+    : { x: box.x - box.h / 2, y: box.y + box.h, w, h };
+}
+
+function findMissingField(page: IdentityPage, category: FieldCategory): Detail[] {
+  // Of a caption in several lines, the last is the one next to the value.
+  const caption = findCaptions(page, category).pop();
+  if (!caption || page.spans.some((span) => span.category === category)) return [];
+  const line = findValueLine(page, caption);
+  if (line) return locateSpan(page.layout, { category, start: line.start, end: line.end });
+  const valueBox = getUnreadValueBox(page, caption);
+  const box = normalizeFrameBox(valueBox, caption.line.angle, page.layout.size);
+  return [{ category, box, matchedText: null }];
+}
+
+export function findCaptionedFields(page: IdentityPage): Detail[] {
+  return [
+    ...findCaptions(page, 'address').flatMap((caption) => findAddressField(page, caption)),
+    ...findMissingField(page, 'birthDate'),
+    ...findMissingField(page, 'idNumber'),
+  ];
+}

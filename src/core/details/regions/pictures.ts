@@ -1,0 +1,59 @@
+import { clampBox, getBoxArea, getIntersectionArea, padBox, type Box } from '../../geometry';
+import type { Detail, PageRecognition } from '../../model';
+
+/** As fractions of the detected box. */
+interface Margins {
+  side: number;
+  top: number;
+  bottom: number;
+  /** Covered on every side, even over text. */
+  minimum: number;
+}
+
+const MARGINS: Record<'face' | 'barcode', Margins> = {
+  // A face box runs from the brows to the chin; the portrait adds hair, ears and neck.
+  face: { side: 0.45, top: 0.75, bottom: 0.55, minimum: 0.15 },
+  // A barcode's box can be a fifth short, and error correction restores much from what is left.
+  barcode: { side: 0.25, top: 0.25, bottom: 0.25, minimum: 0.02 },
+};
+
+const MIN_TEXT_CONFIDENCE = 0.8;
+const MIN_TEXT_LENGTH = 4;
+
+function addMargins({ x, y, w, h }: Box, { side, top, bottom }: Margins): Box {
+  return { x: x - side * w, y: y - top * h, w: (1 + 2 * side) * w, h: (1 + top + bottom) * h };
+}
+
+/** The largest part of `box` that holds `core` and lies beside `textBox`; all of it if none does. */
+function avoidText(box: Box, core: Box, textBox: Box): Box {
+  if (getIntersectionArea(box, textBox) === 0) return box;
+  const { x, y, w, h } = box;
+  const textRight = textBox.x + textBox.w;
+  const textBottom = textBox.y + textBox.h;
+  const parts: Box[] = [];
+  if (textBox.x >= core.x + core.w) parts.push({ x, y, w: textBox.x - x, h });
+  if (textBox.y >= core.y + core.h) parts.push({ x, y, w, h: textBox.y - y });
+  if (textRight <= core.x) parts.push({ x: textRight, y, w: x + w - textRight, h });
+  if (textBottom <= core.y) parts.push({ x, y: textBottom, w, h: y + h - textBottom });
+  return parts.sort((a, b) => getBoxArea(b) - getBoxArea(a))[0] ?? box;
+}
+
+/** Grows faces into whole portraits and barcodes to their ends, up to the print around them. */
+export function findPictures({ faces, barcodes, textBlocks }: PageRecognition): Detail[] {
+  const legibleBlocks = textBlocks.filter(
+    ({ text, confidence }) => confidence >= MIN_TEXT_CONFIDENCE && text.length >= MIN_TEXT_LENGTH,
+  );
+  const createDetail = (category: keyof typeof MARGINS, detectedBox: Box): Detail => {
+    const { minimum } = MARGINS[category];
+    const core = padBox(detectedBox, minimum * detectedBox.w, minimum * detectedBox.h);
+    const grownBox = legibleBlocks.reduce(
+      (box, block) => avoidText(box, core, block.box),
+      addMargins(detectedBox, MARGINS[category]),
+    );
+    return { category, box: clampBox(grownBox), matchedText: null };
+  };
+  return [
+    ...faces.map((box) => createDetail('face', box)),
+    ...barcodes.map((box) => createDetail('barcode', box)),
+  ];
+}

@@ -1,0 +1,31 @@
+import type { Vocabulary } from './terms';
+
+/** Words that are never part of an address, whatever their case. */
+export const STOP_WORDS: Vocabulary = {
+  en: `a, an, and, or, but, if, so, as, at, on, in, to, for, from, by, with, without, into, about,
+    after, before, since, until, during, between, near, per, than, then, when, where, while, which,
+    who, what, why, how, because, the, this, that, these, those, there, here, i, i'm, me, my, we,
+    our, you, your, he, his, him, she, her, it, its, it's, they, their, them, is, are, was, were,
+    be, been, has, have, had, will, would, can, could, should, must, did, does, not, now, last,
+    next, today, tomorrow, yesterday, tonight, please, thanks, thank, dear, regards, sincerely, any,
+    all, each, every, only, also, just, again, instead`,
+  de: 'und, oder, ist, sind, wir, sie, ihr, ihre, für, mit, sehr, vom',
+  fr: 'et, est, nous, vous, votre, pour, avec, depuis',
+  es: 'es, para, con, por, desde',
+  honorifics: 'mr, mrs, ms, miss, herr, herrn, frau, mme, madame, monsieur, sra',
+};
+
+/** Words that take a number without naming a street: "Chapter 12", "March 2021". */
+export const NUMBERED_NOUNS: Vocabulary = {
+  text: `page, chapter, article, section, clause, paragraph, schedule, annex, appendix, table, figure,
+    form, line, step, part, volume, act, rule, question, number, code, seite`,
+  time: `am, pm, day, days, week, weeks, month, months, year, years, hours, minutes, monday, tuesday,
+    wednesday, thursday, friday, saturday, sunday`,
+  other: `platform, flight, channel, track, season, episode, round, grade, size, counter, register,
+    store, pump, windows, android, ios, iphone`,
+};
+
+export const CURRENCIES: Vocabulary = {
+  codes: 'usd, eur, gbp, chf, cad, aud, nzd, jpy, cny, rmb, inr, sek, nok, dkk, pln, czk, huf, brl',
+  names: 'euro, euros, dollar, dollars, pounds, kr, zł, kč, tl, rm, rp, rs',
+};
