@@ -14,7 +14,7 @@ export default defineConfig({
   test: {
     include: ['**/*.test.ts'],
     exclude: ['**/node_modules/**', '**/*.phone.test.*'],
-    setupFiles: ['test/setup/headlessSkia.ts'],
+    setupFiles: ['test/setup/expoModules.ts', 'test/setup/headlessSkia.ts'],
     testTimeout: 60_000,
   },
 });

@@ -1,0 +1,20 @@
+import { createFileTriggers } from './files';
+import { PAGE_IMAGE_COLUMNS, PAGE_PATH_COLUMNS } from './scans';
+
+export const DRAFTS_SCHEMA = `
+  CREATE TABLE drafts (
+    id TEXT PRIMARY KEY,
+    mode TEXT NOT NULL,
+    scanId TEXT REFERENCES scans (id) ON DELETE CASCADE,
+    createdAt TEXT NOT NULL
+  ) STRICT;
+
+  CREATE TABLE draft_pages (
+    id TEXT PRIMARY KEY,
+    draftId TEXT NOT NULL REFERENCES drafts (id) ON DELETE CASCADE,
+    "index" INTEGER NOT NULL,
+    ${PAGE_IMAGE_COLUMNS},
+    qualityIssues TEXT NOT NULL
+  ) STRICT;
+  ${createFileTriggers('draft_pages', PAGE_PATH_COLUMNS)}
+`;
