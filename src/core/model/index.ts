@@ -1,3 +1,4 @@
 export type * from './recognition';
 export * from './redaction';
 export * from './scan';
+export type * from './subscription';

@@ -1,0 +1,7 @@
+import { createPreferenceStore } from './createPreferenceStore';
+
+export type Appearance = 'system' | 'light' | 'dark';
+
+export const useAppearanceStore = createPreferenceStore<{ appearance: Appearance }>('appearance', {
+  appearance: 'system',
+});
