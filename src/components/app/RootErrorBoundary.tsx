@@ -1,0 +1,10 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import { ErrorState, Screen } from '@/components/ui';
+
+export function RootErrorBoundary({ error, retry }: ErrorBoundaryProps) {
+  return (
+    <Screen>
+      <ErrorState error={error} onRetry={retry} />
+    </Screen>
+  );
+}
