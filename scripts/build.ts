@@ -1,0 +1,3 @@
+import { buildApp } from './buildApp';
+
+void buildApp('all', 'dist');

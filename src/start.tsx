@@ -1,0 +1,26 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AppProviders } from '@/components/app/AppProviders';
+import { StartupGate } from '@/components/app/StartupGate';
+import type { AppServices } from '@/services/appServices';
+import { useServicesStore } from '@/store/servicesStore';
+
+const routeContext = require.context('../app');
+
+function App() {
+  return (
+    <AppProviders>
+      <StartupGate>
+        <ExpoRoot context={routeContext} />
+      </StartupGate>
+    </AppProviders>
+  );
+}
+
+export function start(services: AppServices): void {
+  void preventAutoHideAsync();
+  useServicesStore.setState({ services });
+  registerRootComponent(App);
+}

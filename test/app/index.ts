@@ -1,0 +1,4 @@
+import { recognitionEngines } from '@modules/recognition';
+import { start } from '@/start';
+
+start({ recognitionEngines });

@@ -1,0 +1,32 @@
+import { renderRouter } from 'expo-router/testing-library';
+import { AppProviders } from '@/components/app/AppProviders';
+import { createStorage } from '@/services/storage';
+import { invalidateStorageQueries, queryClient } from '@/store/queryClient';
+import { useServicesStore } from '@/store/servicesStore';
+import { openSqlConnection } from '../helpers/sqlite';
+import { createStandInEngines } from '../standIns/recognition';
+
+function createMemoryFileStore() {
+  const contents = new Map();
+  return {
+    write: async (path, bytes) => void contents.set(path, bytes),
+    read: async (path) => contents.get(path),
+    remove: async (path) => void contents.delete(path),
+    listPaths: async () => [...contents.keys()],
+    getUri: async (path) => `file:///scans/${path}`,
+  };
+}
+
+/** Renders the real routes at `url` on real SQLite, after `seed(storage)` has run. */
+export async function renderApp(url, { seed, services } = {}) {
+  queryClient.clear();
+  const storage = await createStorage(openSqlConnection(), createMemoryFileStore());
+  useServicesStore.setState({
+    storage,
+    services: { recognitionEngines: createStandInEngines({}), ...services },
+  });
+  await seed?.(storage);
+  storage.database.addCommitListener(invalidateStorageQueries);
+  renderRouter('app', { initialUrl: url, wrapper: AppProviders });
+  return storage;
+}
