@@ -12,6 +12,7 @@ export const SHARING_SCHEMA = `
     scanId TEXT NOT NULL REFERENCES scans (id) ON DELETE CASCADE,
     sharedAt TEXT NOT NULL,
     version TEXT NOT NULL CHECK (version IN ('original', 'redacted')),
+    method TEXT NOT NULL DEFAULT 'pdf' CHECK (method IN ('pdf', 'jpeg', 'print')),
     purpose TEXT NOT NULL,
     recipient TEXT NOT NULL,
     reference TEXT NOT NULL
