@@ -1,0 +1,2 @@
+export * from './blurTexture';
+export * from './pixelBoxes';
