@@ -1,0 +1,1 @@
+export { extractCardFields } from './extractCardFields';

@@ -1,0 +1,56 @@
+import { CJK_CHARACTER } from '../details/text/characters';
+import { createTermSet } from '../details/vocabulary/terms';
+import { foldCharacters } from '../text/foldCharacters';
+import { HONORIFICS, NAME_SUFFIXES, SURNAME_PARTICLES } from './vocabulary/nameParts';
+
+export interface PersonName {
+  prefix: string;
+  givenName: string;
+  familyName: string;
+  suffix: string;
+}
+
+const honorifics = createTermSet(HONORIFICS);
+const nameSuffixes = createTermSet(NAME_SUFFIXES);
+const surnameParticles = createTermSet(SURNAME_PARTICLES);
+
+function getTermKey(word: string): string {
+  return foldCharacters(word).replace(/[.,()®]/g, '');
+}
+
+export function isNameSuffix(word: string): boolean {
+  // "Ma" and "Do" are surnames; "MA" and "D.O." are degrees.
+  return nameSuffixes.has(getTermKey(word)) && !/^[A-Z][aeo]$/.test(word);
+}
+
+export function isSurnameParticle(word: string): boolean {
+  return surnameParticles.has(getTermKey(word));
+}
+
+function findFamilyNameIndex(words: readonly string[]): number {
+  let index = words.length - 1;
+  while (index > 1 && isSurnameParticle(words[index - 1])) index--;
+  return Math.max(index, 1);
+}
+
+/** Splits a printed name into the parts that address books store. No word is dropped. */
+export function splitPersonName(name: string): PersonName {
+  const words = name.split(/\s+/).filter(Boolean);
+  // Chinese, Japanese and Korean names start with the family name.
+  if (words.length > 0 && words.every((word) => CJK_CHARACTER.test(word))) {
+    return { prefix: '', familyName: words[0], givenName: words.slice(1).join(' '), suffix: '' };
+  }
+  let start = 0;
+  while (start < words.length - 1 && honorifics.has(getTermKey(words[start]))) start++;
+  let end = words.length;
+  while (end - start > 2 && isNameSuffix(words[end - 1])) end--;
+
+  const coreWords = words.slice(start, end);
+  const familyNameIndex = findFamilyNameIndex(coreWords);
+  return {
+    prefix: words.slice(0, start).join(' '),
+    givenName: coreWords.slice(0, familyNameIndex).join(' '),
+    familyName: coreWords.slice(familyNameIndex).join(' ').replace(/,$/, ''),
+    suffix: words.slice(end).join(' '),
+  };
+}

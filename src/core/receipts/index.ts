@@ -1,0 +1,1 @@
+export { extractReceiptFields } from './extractReceiptFields';

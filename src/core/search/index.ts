@@ -1,0 +1,2 @@
+export { buildIndexText, foldSearchText, parseSearchTerms } from './searchText';
+export { findSnippet, splitAtMatches } from './snippet';
