@@ -5,8 +5,9 @@ export const DRAFTS_SCHEMA = `
   CREATE TABLE drafts (
     id TEXT PRIMARY KEY,
     mode TEXT NOT NULL,
-    scanId TEXT REFERENCES scans (id) ON DELETE CASCADE,
-    createdAt TEXT NOT NULL
+    scanId TEXT UNIQUE REFERENCES scans (id) ON DELETE CASCADE,
+    createdAt TEXT NOT NULL,
+    hasChanges INTEGER NOT NULL
   ) STRICT;
 
   CREATE TABLE draft_pages (
@@ -14,7 +15,8 @@ export const DRAFTS_SCHEMA = `
     draftId TEXT NOT NULL REFERENCES drafts (id) ON DELETE CASCADE,
     "index" INTEGER NOT NULL,
     ${PAGE_IMAGE_COLUMNS},
-    qualityIssues TEXT NOT NULL
+    qualityIssues TEXT NOT NULL,
+    hasChanges INTEGER NOT NULL
   ) STRICT;
   ${createFileTriggers('draft_pages', PAGE_PATH_COLUMNS)}
 `;

@@ -1,0 +1,42 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { EmptyState, QueryView, Screen } from '@/components/ui';
+import type { Draft } from '@/core/capture';
+import { getDraft } from '@/db/drafts';
+import { useStorageQuery } from '@/hooks/useStorageQuery';
+import { messages } from '@/i18n';
+
+interface DraftScreenProps {
+  draftId?: string;
+  children: (draft: Draft) => ReactNode;
+}
+
+/** The root of every route that works on a draft. */
+export function DraftScreen({ draftId = '', children }: DraftScreenProps) {
+  const query = useStorageQuery(['draft', draftId], ({ database }) => getDraft(database, draftId));
+  // Save and Discard delete the draft while its screen is still animating out.
+  const [lastDraft, setLastDraft] = useState<Draft | null>(null);
+  if (query.data && query.data !== lastDraft) setLastDraft(query.data);
+
+  return (
+    <Screen>
+      <QueryView query={query}>
+        {() =>
+          lastDraft ? (
+            children(lastDraft)
+          ) : (
+            <EmptyState
+              icon="document-outline"
+              title={messages.common.notFound.title}
+              message={messages.review.unavailable}
+              action={{
+                label: messages.common.notFound.goHome,
+                onPress: () => router.dismissTo('/'),
+              }}
+            />
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import { router } from 'expo-router';
+import type { ScanMode } from '@/core/model';
+import { createDraft, pickDraftPhotos } from '@/services/drafts';
+import { enqueuePhotos } from '@/store/photoQueueStore';
+import { useStorageMutation } from './useStorageMutation';
+
+/** Starts a new scan. An unfinished scan is a draft of its own, so it is left as it is. */
+export function useStartScan() {
+  const capture = useStorageMutation(async (storage, mode: ScanMode) => {
+    const draftId = await createDraft(storage, mode);
+    router.navigate({ pathname: '/capture', params: { draftId } });
+  });
+
+  const photoImport = useStorageMutation(async (storage, mode: ScanMode) => {
+    const sources = await pickDraftPhotos(mode);
+    if (sources.length === 0) return;
+    const draftId = await createDraft(storage, mode);
+    enqueuePhotos(draftId, sources);
+    router.navigate({ pathname: '/review', params: { draftId } });
+  });
+
+  return {
+    startCapture: (mode: ScanMode) => capture.mutate(mode),
+    startImport: (mode: ScanMode) => photoImport.mutate(mode),
+  };
+}

@@ -1,0 +1,24 @@
+import {
+  launchImageLibraryAsync,
+  UIImagePickerPreferredAssetRepresentationMode,
+} from 'expo-image-picker';
+
+export interface PickedPhoto {
+  /** A temporary file, which the caller removes. */
+  uri: string;
+  name?: string;
+}
+
+/** Opens the system photo picker, which needs no permission. Cancelling gives an empty list. */
+export async function pickPhotos(maxCount: number): Promise<PickedPhoto[]> {
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+    // With these two options the picker copies each file instead of decoding it.
+    quality: 1,
+    preferredAssetRepresentationMode: UIImagePickerPreferredAssetRepresentationMode.Current,
+  });
+  return (assets ?? []).map(({ uri, fileName }) => ({ uri, name: fileName ?? undefined }));
+}

@@ -1,0 +1,5 @@
+export { addDraftPhoto, type DraftPhoto } from './addDraftPhoto';
+export { adjustDraftPages, moveDraftPage, removeDraftPage } from './editDraftPages';
+export { createDraft, discardDraft, openScanDraft } from './lifecycle';
+export { pickDraftPhotos } from './pickDraftPhotos';
+export { saveDraft } from './saveDraft';
