@@ -13,3 +13,17 @@ export async function copyEngineFile(packageFilePath: string): Promise<void> {
     path.join(ENGINES_DIRECTORY, path.basename(packageFilePath)),
   );
 }
+
+/** Copies files from node_modules into `outputDirectory`, under their base names. */
+export async function copyPackageFiles(
+  packageFilePaths: string[],
+  outputDirectory: string,
+): Promise<void> {
+  await mkdir(outputDirectory, { recursive: true });
+  for (const filePath of packageFilePaths) {
+    await copyFile(
+      path.join(PROJECT_ROOT, 'node_modules', filePath),
+      path.join(outputDirectory, path.basename(filePath)),
+    );
+  }
+}
