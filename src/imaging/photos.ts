@@ -1,5 +1,6 @@
 export { decodeFrame, decodePhoto } from './photoDecoder';
 export {
+  findPhotoCorners,
   processPhoto,
   warmUpProcessing,
   type ImportedPhoto,

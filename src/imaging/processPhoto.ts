@@ -1,17 +1,20 @@
 import { findPageCorners } from '@/core/edges';
-import { FULL_FRAME } from '@/core/geometry';
+import { FULL_FRAME, type Quad } from '@/core/geometry';
 import type { PageAdjustments, ScanMode } from '@/core/model';
 import type { EncodedImage, QualityIssue, RenderedPage } from '@/core/photos';
-import { createPageSource, renderPageSource } from './renderPage';
+import { createPageSource, renderPageSource, type PageAppearance } from './renderPage';
 import { createPixelSource } from './sampling';
-import { renderImage, runWithDisposalAsync } from './toolkit';
+import { loadImage, renderImage, runWithDisposalAsync } from './toolkit';
 import type { DecodedPhoto } from './types';
 
+const DEFAULT_APPEARANCE: PageAppearance = { shadowRemoved: true, filter: 'color' };
 const WARM_UP_SIZE = { width: 96, height: 128 };
 
 export interface ImportOptions {
   mode: ScanMode;
   detectEdges: boolean;
+  /** Defaults to colour with the shadow removed. */
+  appearance?: PageAppearance;
   /** Called as each step after decoding starts. */
   onStep?: (step: 'edges' | 'render') => void;
 }
@@ -26,12 +29,16 @@ export interface ImportedPhoto {
 
 async function extractPage(
   photo: DecodedPhoto['image'],
-  { mode, detectEdges, onStep }: ImportOptions,
+  { mode, detectEdges, appearance = DEFAULT_APPEARANCE, onStep }: ImportOptions,
 ) {
   onStep?.('edges');
   const corners = (detectEdges ? findPageCorners(createPixelSource(photo)) : null) ?? FULL_FRAME;
   onStep?.('render');
-  const adjustments: PageAdjustments = { corners, shadowRemoved: true, filter: 'color' };
+  const adjustments = {
+    corners,
+    shadowRemoved: appearance.shadowRemoved,
+    filter: appearance.filter,
+  };
   const source = createPageSource(photo, corners, mode);
   return { adjustments, page: await renderPageSource(source, adjustments), qualityIssues: [] };
 }
@@ -45,6 +52,12 @@ export function processPhoto(photo: DecodedPhoto, options: ImportOptions): Promi
     ]);
     return { original, ...extractedPage };
   });
+}
+
+export function findPhotoCorners(originalUri: string): Promise<Quad | null> {
+  return runWithDisposalAsync(async (track) =>
+    findPageCorners(createPixelSource(track(await loadImage(originalUri)))),
+  );
 }
 
 /** Processes a blank photo, which starts the codecs, opens the GPU surface and compiles the shader. */

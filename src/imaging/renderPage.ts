@@ -20,6 +20,8 @@ const THUMBNAIL_PIXEL_COUNT = 60_000;
 
 const NO_ILLUMINATION: RgbaImage = { width: 1, height: 1, data: new Uint8Array(4).fill(255) };
 
+export type PageAppearance = Pick<PageAdjustments, 'shadowRemoved' | 'filter'>;
+
 /** A page located in a photo. */
 export interface PageSource {
   photo: SkImage;

@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/core/errors';
 import { inspectPhoto, type PhotoFile } from '@/core/photos';
-import { photos } from '@/i18n/en/photos';
+import { messages } from '@/i18n';
 import type { ImportedPhoto, ImportOptions } from '@/imaging/photos';
 import { readLocalUri } from '@/platform/readLocalUri';
 import { queuePhotoTask } from './imagingModule';
@@ -13,10 +13,10 @@ export interface PhotoSource {
 
 async function readPhotoFile({ uri, name }: PhotoSource): Promise<PhotoFile> {
   const bytes = await readLocalUri(uri).catch((cause: unknown) => {
-    throw new UserFacingError(photos.unreadable(name), { cause });
+    throw new UserFacingError(messages.photos.unreadable(name), { cause });
   });
   const inspection = inspectPhoto(bytes);
-  if ('problem' in inspection) throw new UserFacingError(photos[inspection.problem](name));
+  if ('problem' in inspection) throw new UserFacingError(messages.photos[inspection.problem](name));
   return { uri, bytes, format: inspection.format };
 }
 
@@ -25,7 +25,7 @@ export function importPhoto(source: PhotoSource, options: ImportOptions): Promis
   return queuePhotoTask(async ({ decodePhoto, processPhoto }) => {
     const file = await readPhotoFile(source);
     const photo = await decodePhoto(file).catch((cause: unknown) => {
-      throw new UserFacingError(photos.damaged(source.name), { cause });
+      throw new UserFacingError(messages.photos.damaged(source.name), { cause });
     });
     return processPhoto(photo, options);
   });

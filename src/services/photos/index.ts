@@ -1,4 +1,4 @@
 export type { RenderedPage, QualityIssue } from '@/core/photos';
 export type { ImportedPhoto } from '@/imaging/photos';
 export { importPhoto, warmUpPhotoImport, type PhotoSource } from './importPhoto';
-export { readFramePixels, renderFilterPreviews, renderPage } from './rendering';
+export { findPhotoCorners, readFramePixels, renderFilterPreviews, renderPage } from './rendering';
