@@ -1,4 +1,4 @@
-import type { Box } from '../geometry';
+import type { Box, Quad } from '../geometry';
 
 export const DETECTION_CATEGORIES = [
   'face',
@@ -26,15 +26,28 @@ export interface Detail {
 export interface Detection extends Detail {
   id: string;
   pageId: string;
+  /** The page's corners when `box` was measured. They tie the box to its position on the photo. */
+  pageCorners: Quad;
   hidden: boolean;
+  /** A suggestion that the user deleted. It is kept so that it is not suggested again. */
+  dismissed: boolean;
 }
 
+/** Exists once the user has applied a redaction. Its page paths are `RedactedPageFile`s. */
 export interface RedactedVersion {
   id: string;
   scanId: string;
   createdAt: string;
-  pagePaths: string[];
   style: RedactionStyle;
+}
+
+export interface RedactedPageFile {
+  pageId: string;
+  /** Null for a page that was redacted automatically and that the user has not reviewed. */
+  versionId: string | null;
+  path: string;
+  /** Identifies the image, boxes and style that the file was rendered from. */
+  sourceSignature: string;
 }
 
 export interface HiddenWord {

@@ -1,6 +1,14 @@
 import { createFileTriggers } from './files';
 
 export const REDACTION_SCHEMA = `
+  CREATE TABLE page_recognitions (
+    pageId TEXT PRIMARY KEY REFERENCES pages (id) ON DELETE CASCADE,
+    faces TEXT NOT NULL,
+    barcodes TEXT NOT NULL,
+    hiddenWordsKey TEXT NOT NULL,
+    crossChecked INTEGER NOT NULL
+  ) STRICT;
+
   CREATE TABLE text_blocks (
     id TEXT PRIMARY KEY,
     pageId TEXT NOT NULL REFERENCES pages (id) ON DELETE CASCADE,
@@ -18,8 +26,10 @@ export const REDACTION_SCHEMA = `
     pageId TEXT NOT NULL REFERENCES pages (id) ON DELETE CASCADE,
     category TEXT NOT NULL,
     box TEXT NOT NULL,
+    pageCorners TEXT NOT NULL,
     matchedText TEXT,
-    hidden INTEGER NOT NULL
+    hidden INTEGER NOT NULL,
+    dismissed INTEGER NOT NULL
   ) STRICT;
   CREATE INDEX detections_pageId ON detections (pageId);
 
@@ -32,7 +42,7 @@ export const REDACTION_SCHEMA = `
 
   CREATE TABLE redacted_pages (
     pageId TEXT PRIMARY KEY REFERENCES pages (id) ON DELETE CASCADE,
-    versionId TEXT NOT NULL REFERENCES redacted_versions (id) ON DELETE CASCADE,
+    versionId TEXT REFERENCES redacted_versions (id) ON DELETE CASCADE,
     path TEXT NOT NULL,
     sourceSignature TEXT NOT NULL
   ) STRICT;

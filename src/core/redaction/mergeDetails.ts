@@ -1,0 +1,75 @@
+import { getCoverage, uniteBoxes, type Box } from '../geometry';
+import type { Detail, Detection, Page } from '../model';
+import { projectDetection } from './placement';
+
+interface MergeOptions {
+  page: Pick<Page, 'id' | 'corners'>;
+  /** Whether a detail that no stored detection accounts for starts hidden. */
+  hideNewDetails: boolean;
+  createId: () => string;
+}
+
+/** Below 1 only to absorb floating-point error. */
+const FULL_COVERAGE = 0.9999;
+/** Two recognitions of the same print give boxes that overlap by at least this fraction. */
+const SAME_DETAIL_COVERAGE = 0.7;
+
+function isSameDetail(a: Box, b: Box): boolean {
+  return Math.max(getCoverage(a, b), getCoverage(b, a)) >= SAME_DETAIL_COVERAGE;
+}
+
+/**
+ * Adds newly found `details` to the stored `detections` of a page. No stored box is removed,
+ * shrunk or shown, so a recognition that reads less than the previous one exposes nothing.
+ */
+export function mergeDetails(
+  detections: readonly Detection[],
+  details: readonly Detail[],
+  { page, hideNewDetails, createId }: MergeOptions,
+): Detection[] {
+  const merged = [...detections];
+  const storedBoxes = detections.map((detection, index) => ({
+    index,
+    category: detection.category,
+    box: projectDetection(detection, page.corners),
+  }));
+
+  for (const { category, box, matchedText } of details) {
+    const candidates = storedBoxes.filter((stored) => stored.category === category);
+    if (candidates.some((stored) => getCoverage(box, stored.box) >= FULL_COVERAGE)) continue;
+
+    const found = { pageId: page.id, category, box, pageCorners: page.corners, matchedText };
+    const match = candidates.find((stored) => isSameDetail(box, stored.box));
+    if (!match) {
+      merged.push({ ...found, id: createId(), hidden: hideNewDetails, dismissed: false });
+      continue;
+    }
+    // A choice to show a fragment does not extend to the rest of the detail.
+    const isMostlyNew = getCoverage(box, match.box) < SAME_DETAIL_COVERAGE;
+    const { id, hidden, dismissed } = merged[match.index];
+    match.box = uniteBoxes([match.box, box]);
+    merged[match.index] = {
+      ...found,
+      id,
+      box: match.box,
+      hidden: hidden || (isMostlyNew && hideNewDetails),
+      dismissed: dismissed && !isMostlyNew,
+    };
+  }
+  return merged;
+}
+
+/** Removes the always-hidden-word detections that none of the current `matches` confirms. */
+export function removeUnmatchedWords(
+  detections: readonly Detection[],
+  matches: readonly Detail[],
+  { corners }: Pick<Page, 'corners'>,
+): Detection[] {
+  return detections.filter(
+    (detection) =>
+      detection.category !== 'customWord' ||
+      matches.some(
+        ({ box }) => getCoverage(projectDetection(detection, corners), box) >= SAME_DETAIL_COVERAGE,
+      ),
+  );
+}

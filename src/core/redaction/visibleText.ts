@@ -1,0 +1,37 @@
+import { uniteBoxes, type Box } from '../geometry';
+import type { TextBlock, TextWord } from '../model';
+
+/** Contact at an edge counts, so that a word box without area is not missed. */
+function isTouched({ box }: TextWord, hiddenBoxes: readonly Box[]): boolean {
+  return hiddenBoxes.some(
+    (hidden) =>
+      box.x <= hidden.x + hidden.w &&
+      hidden.x <= box.x + box.w &&
+      box.y <= hidden.y + hidden.h &&
+      hidden.y <= box.y + box.h,
+  );
+}
+
+/** `textBlocks` without any word that one of `hiddenBoxes` touches. */
+export function getVisibleTextBlocks(
+  textBlocks: readonly TextBlock[],
+  hiddenBoxes: readonly Box[],
+): TextBlock[] {
+  return textBlocks.flatMap((block) => {
+    const words = block.words.filter((word) => !isTouched(word, hiddenBoxes));
+    if (words.length === 0) return [];
+    const text = words.map((word) => word.text).join(' ');
+    return { ...block, words, text, box: uniteBoxes(words.map((word) => word.box)) };
+  });
+}
+
+/** The words that `getVisibleTextBlocks` removes. */
+export function listCoveredWords(
+  textBlocks: readonly TextBlock[],
+  hiddenBoxes: readonly Box[],
+): string[] {
+  return textBlocks
+    .flatMap((block) => block.words)
+    .filter((word) => isTouched(word, hiddenBoxes))
+    .map((word) => word.text);
+}

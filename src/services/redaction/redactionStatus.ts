@@ -1,0 +1,59 @@
+import type { OcrStatus } from '@/core/model';
+import { listCoveredWords, placeDetections } from '@/core/redaction';
+import type { SqlReader } from '@/db/database';
+import { listTextBlocks } from '@/db/recognition';
+import type { AppStorage } from '../storage';
+import { requireScanRedaction } from './loadScanRedaction';
+import type { RedactionPage, ScanRedaction } from './readScanRedaction';
+import { getPageHiddenBoxes } from './redactedFiles';
+
+export interface RedactionSummary {
+  /** True once the user has applied a redaction, or when an always-hidden word was found. */
+  hasRedaction: boolean;
+  pendingPageCount: number;
+  failedPageCount: number;
+  /** Pages added or changed since the user applied the redaction. */
+  unreviewedPageCount: number;
+  hiddenDetailCount: number;
+  unhiddenDetailCount: number;
+}
+
+export interface RedactionStatus extends RedactionSummary {
+  /** Every text that the redacted version hides, to be kept out of file names. */
+  hiddenTexts: string[];
+}
+
+export function summarizeRedaction({ pages, version }: ScanRedaction): RedactionSummary {
+  const countPages = (status: OcrStatus) =>
+    pages.filter((page) => page.ocrStatus === status).length;
+  const detections = pages.flatMap((page) => placeDetections(page.storedDetections, page.corners));
+  const hiddenDetailCount = detections.filter(({ hidden }) => hidden).length;
+  return {
+    hasRedaction: version !== null || hiddenDetailCount > 0,
+    pendingPageCount: countPages('pending'),
+    failedPageCount: countPages('failed'),
+    unreviewedPageCount: version ? pages.filter((page) => !page.redactedFile?.versionId).length : 0,
+    hiddenDetailCount,
+    unhiddenDetailCount: detections.length - hiddenDetailCount,
+  };
+}
+
+async function listHiddenTexts(reader: SqlReader, page: RedactionPage): Promise<string[]> {
+  const hiddenDetections = page.storedDetections.filter(({ hidden }) => hidden);
+  if (hiddenDetections.length === 0) return [];
+  return [
+    ...hiddenDetections.flatMap(({ matchedText }) => matchedText || []),
+    ...listCoveredWords(await listTextBlocks(reader, page.id), getPageHiddenBoxes(page)),
+  ];
+}
+
+export async function getRedactionStatus(
+  storage: AppStorage,
+  scanId: string,
+): Promise<RedactionStatus> {
+  const redaction = await requireScanRedaction(storage, scanId);
+  const pageTexts = await Promise.all(
+    redaction.pages.map((page) => listHiddenTexts(storage.database, page)),
+  );
+  return { ...summarizeRedaction(redaction), hiddenTexts: [...new Set(pageTexts.flat())] };
+}
