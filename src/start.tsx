@@ -1,9 +1,11 @@
 import '@expo/metro-runtime';
+import './configureZod';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppProviders } from '@/components/app/AppProviders';
 import { StartupGate } from '@/components/app/StartupGate';
+import { LockGate } from '@/components/lock/LockGate';
 import type { AppServices } from '@/services/appServices';
 import { useServicesStore } from '@/store/servicesStore';
 
@@ -13,7 +15,9 @@ function App() {
   return (
     <AppProviders>
       <StartupGate>
-        <ExpoRoot context={routeContext} />
+        <LockGate>
+          <ExpoRoot context={routeContext} />
+        </LockGate>
       </StartupGate>
     </AppProviders>
   );

@@ -1,7 +1,9 @@
 import { renderRouter } from 'expo-router/testing-library';
 import { AppProviders } from '@/components/app/AppProviders';
+import { LockGate } from '@/components/lock/LockGate';
 import { createStorage } from '@/services/storage';
-import { invalidateStorageQueries, queryClient } from '@/store/queryClient';
+import { initializeApp } from '@/store/initializeApp';
+import { queryClient } from '@/store/queryClient';
 import { useServicesStore } from '@/store/servicesStore';
 import { openSqlConnection } from '../helpers/sqlite';
 import { createStandInEngines } from '../standIns/recognition';
@@ -17,6 +19,14 @@ function createMemoryFileStore() {
   };
 }
 
+function AppWrapper({ children }) {
+  return (
+    <AppProviders>
+      <LockGate>{children}</LockGate>
+    </AppProviders>
+  );
+}
+
 /** Renders the real routes at `url` on real SQLite, after `seed(storage)` has run. */
 export async function renderApp(url, { seed, services } = {}) {
   queryClient.clear();
@@ -26,7 +36,7 @@ export async function renderApp(url, { seed, services } = {}) {
     services: { recognitionEngines: createStandInEngines({}), ...services },
   });
   await seed?.(storage);
-  storage.database.addCommitListener(invalidateStorageQueries);
-  renderRouter('app', { initialUrl: url, wrapper: AppProviders });
+  await initializeApp(storage);
+  renderRouter('app', { initialUrl: url, wrapper: AppWrapper });
   return storage;
 }
