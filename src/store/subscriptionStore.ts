@@ -1,7 +1,10 @@
 import { create } from 'zustand';
 import { isSubscriber } from '@/core/entitlement';
+import { UserFacingError } from '@/core/errors';
 import type { Entitlement } from '@/core/model';
 import { getEntitlement } from '@/db/entitlement';
+import { messages } from '@/i18n';
+import type { BillingService } from '@/services/appServices';
 import { cacheEntitlement } from '@/services/subscription';
 import { getServices, getStorage } from './servicesStore';
 
@@ -17,6 +20,12 @@ export const useSubscriptionStore = create<SubscriptionState>(() => ({
 
 export function useIsSubscriber(): boolean {
   return useSubscriptionStore((state) => state.isSubscriber);
+}
+
+export function requireBilling(): BillingService {
+  const { billing } = getServices();
+  if (!billing) throw new UserFacingError(messages.subscription.unavailable);
+  return billing;
 }
 
 function setEntitlement(entitlement: Entitlement): void {

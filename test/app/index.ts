@@ -1,4 +1,11 @@
-import { recognitionEngines } from '@modules/recognition';
 import { start } from '@/start';
+import { recognitionEngines } from '@modules/recognition';
+import { placeholderAdSlot } from '../../dev/placeholderAdSlot';
+import { createStandInBilling } from '../standIns/billing';
 
-start({ recognitionEngines });
+// Browser tests provide `getBillingState` through Playwright's exposeFunction.
+start({
+  recognitionEngines,
+  billing: createStandInBilling(() => window.getBillingState()),
+  adSlot: placeholderAdSlot,
+});
