@@ -1,5 +1,6 @@
 import { Stack } from 'expo-router';
 import { OverlayHost } from '@/components/app/OverlayHost';
+import { useLaunchTasks } from '@/hooks/useLaunchTasks';
 import { usePalette } from '@/theme';
 
 export { RootErrorBoundary as ErrorBoundary } from '@/components/app/RootErrorBoundary';
@@ -11,6 +12,7 @@ const MODAL_ROUTES = ['capture', 'share', 'paywall'];
 
 export default function RootLayout() {
   const palette = usePalette();
+  useLaunchTasks();
   return (
     <OverlayHost>
       <Stack

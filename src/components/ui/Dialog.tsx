@@ -18,7 +18,11 @@ export function Dialog({ title, message, buttons, onClose, children }: DialogPro
   return (
     <Overlay label={title} position="center" onClose={onClose}>
       <View style={[styles.card, { backgroundColor }]}>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           <AppText role="heading" variant="titleMedium" centered>
             {title}
           </AppText>

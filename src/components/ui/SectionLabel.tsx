@@ -1,13 +1,15 @@
 import { StyleSheet } from 'react-native';
+import type { PaletteColor } from '@/theme';
 import { AppText } from './AppText';
 
 interface SectionLabelProps {
   children: string;
+  color?: PaletteColor;
 }
 
-export function SectionLabel({ children }: SectionLabelProps) {
+export function SectionLabel({ children, color = 'secondaryText' }: SectionLabelProps) {
   return (
-    <AppText role="heading" variant="labelMedium" color="secondaryText" style={styles.label}>
+    <AppText role="heading" variant="labelMedium" color={color} style={styles.label}>
       {children}
     </AppText>
   );

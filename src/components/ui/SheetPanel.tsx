@@ -41,7 +41,11 @@ export function SheetPanel({ title, subtitle, onClose, footer, style, children }
         </GestureDetector>
         <IconButton icon="close" variant="subtle" label={messages.common.close} onPress={onClose} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
       {footer && <View style={styles.footer}>{footer}</View>}

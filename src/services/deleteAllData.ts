@@ -1,0 +1,6 @@
+import { deleteUserContentRows } from '@/db/tables';
+import { commitRows, type AppStorage } from './storage';
+
+export function deleteAllData(storage: AppStorage): Promise<void> {
+  return commitRows(storage, deleteUserContentRows);
+}
