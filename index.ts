@@ -1,4 +1,4 @@
-import { recognitionEngines } from '@modules/recognition';
 import { start } from '@/start';
+import { recognitionEngines } from '@modules/recognition';
 
 start({ recognitionEngines });
