@@ -4,6 +4,7 @@ import { UserFacingError } from '@/core/errors';
 import { messages } from '@/i18n';
 import { saveDraft } from '@/services/drafts';
 import { getPhotoQueue, processPhotoQueue } from '@/store/photoQueueStore';
+import { startRecognition } from '@/store/recognitionStore';
 import { confirmSkipBackSide } from './confirmSkipBackSide';
 import { useDraftGuard } from './useDraftGuard';
 import { useDraftPageCount } from './useDraftPageCount';
@@ -22,6 +23,7 @@ export function useSaveDraft(draft: Draft, isBackSideSkipped: boolean) {
     if (skipBackSide && !isBackSideSkipped && !(await confirmSkipBackSide())) return;
 
     const scanId = await saveDraft(storage, { draftId: draft.id, skipBackSide });
+    startRecognition();
     allowLeaving();
     // Returns to Scan Detail after an edit, and replaces Review with it otherwise.
     router.dismissTo(`/scan/${scanId}`);

@@ -8,6 +8,7 @@ import { insertPages, updatePage } from '@/db/pages';
 import { insertScan, updateScan } from '@/db/scans';
 import { refreshSearchIndex } from '@/db/search';
 import { messages } from '@/i18n';
+import { replacePageImage } from '../recognition/replacePageImage';
 import { commitRows, type AppStorage } from '../storage';
 import { requireDraft } from './lifecycle';
 import { getPageImage } from './pageImage';
@@ -57,7 +58,7 @@ async function updateSavedScan(tx: Transaction, { mode, pages }: Draft, scanId: 
       await insertPages(tx, [page]);
     } else if (draftPage.hasChanges) {
       // An unedited copy is never written back: recognition may have rotated the saved page since.
-      await updatePage(tx, page.id, page);
+      await replacePageImage(tx, page.id, getPageImage(draftPage));
     }
   }
   await updateScan(tx, scanId, { pageCount: pages.length });
