@@ -7,6 +7,8 @@ import { DATE_LABEL_KINDS, NUMBER_LABEL_KINDS, type LabelKind } from './labels/l
 import { createLabelLookup } from './labels/labelLookup';
 import { findNumberedFields } from './labels/numberedFields';
 import type { PageLayout } from './layout/pageLayout';
+import { findMrzLines } from './mrz/findMrzLines';
+import { readMrzValues } from './mrz/readMrzValues';
 import { normalizeSigns } from './text/characters';
 import { maskSpans } from './text/maskSpans';
 import { findQuantities } from './text/quantities';
@@ -23,9 +25,12 @@ export function analyzeText(sourceText: string, context: PageContext = {}): Anal
   const text = normalizeSigns(sourceText);
   const foldedText = foldCharacters(text);
   const dates = findDates(text);
-  const wordLabels = findLabels(text);
+  const quantities = findQuantities(foldedText);
+  const mrzLines = findMrzLines(text);
+  const wordLabels = findLabels(text, foldedText);
   const isIdentityDocument =
-    context.isIdentityDocument || isIdentityText(text, wordLabels, context.hasFace ?? false);
+    context.isIdentityDocument ||
+    isIdentityText({ text, labels: wordLabels, mrzLines }, context.hasFace ?? false);
   const labels = isIdentityDocument
     ? removeOverlaps([...wordLabels, ...findNumberedFields(maskSpans(foldedText, dates))])
     : wordLabels;
@@ -37,9 +42,12 @@ export function analyzeText(sourceText: string, context: PageContext = {}): Anal
   return {
     text,
     foldedText,
-    valueText: maskSpans(text, [...labels, ...dates, ...findQuantities(foldedText)]),
+    valueText: maskSpans(text, [...labels, ...dates, ...quantities]),
     labels,
     dates,
+    quantities,
+    mrzLines,
+    mrzValues: readMrzValues(mrzLines),
     isIdentityDocument,
     findDateLabels: createLookup(DATE_LABEL_KINDS),
     findNumberLabels: createLookup(NUMBER_LABEL_KINDS),

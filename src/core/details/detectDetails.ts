@@ -3,8 +3,9 @@ import type { Detail, PageRecognition, ScanMode } from '../model';
 import { analyzeText } from './analyzeText';
 import { findScanSpans } from './findDetailSpans';
 import { buildPageLayout, type PageLayout } from './layout/pageLayout';
-import { locateSpan } from './layout/spanBoxes';
+import { locateIdentitySpan, locateSpan } from './layout/spanBoxes';
 import { findCaptionedFields } from './regions/captionedFields';
+import { findLaserImages } from './regions/laserImages';
 import { findMrzZones } from './regions/mrzZones';
 import { findPictures } from './regions/pictures';
 import type { AnalyzedText, DetailSpan } from './types';
@@ -21,14 +22,15 @@ function isCardShaped({ width, height }: PageRecognition): boolean {
 
 function locateTextDetails(layout: PageLayout, analysis: AnalyzedText, spans: DetailSpan[]) {
   const regions = [
-    ...findMrzZones(layout),
+    ...findMrzZones(layout, analysis.mrzLines),
     ...(analysis.isIdentityDocument
-      ? findCaptionedFields({ layout, labels: analysis.labels, spans })
+      ? [...findCaptionedFields({ ...analysis, layout, spans }), ...findLaserImages(layout, spans)]
       : []),
   ];
   const isRedundant = ({ box }: Detail) =>
     regions.some((region) => getCoverage(box, region.box) >= MIN_REDUNDANT_COVERAGE);
-  const spanDetails = spans.flatMap((span) => locateSpan(layout, span));
+  const locate = analysis.isIdentityDocument ? locateIdentitySpan : locateSpan;
+  const spanDetails = spans.flatMap((span) => locate(layout, span));
   return [...spanDetails.filter((detail) => !isRedundant(detail)), ...regions];
 }
 

@@ -1,5 +1,6 @@
-import { findMrzLines } from './mrz/findMrzLines';
 import type { Label, LabelKind } from './labels/labelKinds';
+import { findMrzFormat } from './mrz/mrzFormats';
+import type { AnalyzedText } from './types';
 
 /** In characters. A card or passport page says little; a letter that names one says more. */
 const MAX_DOCUMENT_LENGTH = 2000;
@@ -15,9 +16,12 @@ function isHeading(text: string, { start, end }: Label): boolean {
   return isAlone || !/[a-z]/.test(text.slice(start, end));
 }
 
-export function isIdentityText(text: string, labels: readonly Label[], hasFace: boolean): boolean {
+export function isIdentityText(
+  { text, labels, mrzLines }: Pick<AnalyzedText, 'text' | 'labels' | 'mrzLines'>,
+  hasFace: boolean,
+): boolean {
   if (text.length > MAX_DOCUMENT_LENGTH) return false;
-  if (findMrzLines(text).length > 0) return true;
+  if (findMrzFormat(mrzLines)) return true;
 
   const fieldCount = labels.filter(({ kind }) => FIELD_KINDS.includes(kind)).length;
   const titles = labels.filter(({ kind }) => kind === 'identityTitle');

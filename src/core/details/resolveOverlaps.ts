@@ -1,13 +1,7 @@
+import { trimSpan } from '../text/spans';
 import type { DetailSpan } from './types';
 
 const EDGE_SEPARATOR = /[\s,.:;/-]/;
-
-function trimSpan(text: string, span: DetailSpan): DetailSpan {
-  let { start, end } = span;
-  while (start < end && EDGE_SEPARATOR.test(text[start])) start++;
-  while (start < end && EDGE_SEPARATOR.test(text[end - 1])) end--;
-  return { ...span, start, end };
-}
 
 /**
  * Makes `spans` disjoint and sorts them. A span yields the characters that an earlier one covers
@@ -25,5 +19,7 @@ export function resolveOverlaps(text: string, spans: readonly DetailSpan[]): Det
     if (owners[start] !== -1) pieces.push({ category: spans[owners[start]].category, start, end });
     start = end;
   }
-  return pieces.map((piece) => trimSpan(text, piece)).filter((piece) => piece.start < piece.end);
+  return pieces
+    .map((piece) => trimSpan(text, piece, EDGE_SEPARATOR))
+    .filter((piece) => piece.start < piece.end);
 }

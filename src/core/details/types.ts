@@ -3,6 +3,8 @@ import type { DetectionCategory } from '../model';
 import type { TextSpan } from '../text/spans';
 import type { Label } from './labels/labelKinds';
 import type { LabelLookup } from './labels/labelLookup';
+import type { MrzLine } from './mrz/findMrzLines';
+import type { MrzValues } from './mrz/readMrzValues';
 
 export interface DetailSpan extends TextSpan {
   category: DetectionCategory;
@@ -16,6 +18,9 @@ export interface AnalyzedText {
   valueText: string;
   labels: Label[];
   dates: DateMatch[];
+  quantities: TextSpan[];
+  mrzLines: MrzLine[];
+  mrzValues: MrzValues;
   isIdentityDocument: boolean;
   findDateLabels: LabelLookup;
   findNumberLabels: LabelLookup;

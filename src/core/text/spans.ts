@@ -51,3 +51,22 @@ export function findOverlappingSpans<T extends TextSpan>(
   while (endIndex < spans.length && spans[endIndex].start < range.end) endIndex++;
   return spans.slice(firstIndex, endIndex);
 }
+
+/** Joins overlapping spans, and sorts the result by position. */
+export function mergeSpans<T extends TextSpan>(spans: readonly T[]): T[] {
+  const mergedSpans: T[] = [];
+  for (const span of [...spans].sort((a, b) => a.start - b.start)) {
+    const previous: T | undefined = mergedSpans[mergedSpans.length - 1];
+    if (previous && span.start < previous.end) previous.end = Math.max(previous.end, span.end);
+    else mergedSpans.push({ ...span });
+  }
+  return mergedSpans;
+}
+
+/** Drops the characters that match `pattern` from both ends of `span`. */
+export function trimSpan<T extends TextSpan>(text: string, span: T, pattern: RegExp): T {
+  let { start, end } = span;
+  while (start < end && pattern.test(text[start])) start++;
+  while (start < end && pattern.test(text[end - 1])) end--;
+  return { ...span, start, end };
+}

@@ -1,13 +1,18 @@
 import { getSpanText } from '../../text/spans';
 import type { AnalyzedText } from '../types';
 import type { AddressSegment } from './features';
+import { isAmbiguousStreetType } from './tokens';
 
 const LOOKBEHIND_LENGTH = 30;
-const PLACE_PREPOSITION = /\b(?:at|on|to|in|from|of|near) $/;
-const STREET_PREPOSITION = /\b(?:at|on) $/;
+const PLACE_PREPOSITION = /\b(?:at|on|onto|to|in|from|of|near|along|opposite|behind) $/;
+const STREET_PREPOSITION = /\b(?:at|on|onto|near|opposite) $/;
 const INTERSECTION = /\b(?:the )?(?:corner|intersection|junction) of $/;
 // "75011 Paris", "CH-8001 Zürich", "00-950 Warszawa", "1200-195 Lisboa".
-const POSTAL_CODE_AND_TOWN = /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4}-\d{3}) \D{3,30}$/;
+const POSTAL_CODE_AND_TOWN =
+  /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4}-\d{3}) ?\D{3,30}(?:(?<=CEDEX ?)\d\d?)?$/i;
+// Four digits could be a year, so they count only under a street: "Im Feld 4", "8400 Winterthur".
+const SHORT_POSTAL_CODE_AND_TOWN = /^(?:\d{4}|\d{3} \d\d) ?\D{3,30}$/;
+const STREET_AND_NUMBER = /^\D{4,40}\d{1,4}[a-zA-Z]?(?:[/-]\d{1,3}){0,2}$/;
 const YEAR = /^(?:19|20)\d\d$/;
 
 function getTextBefore({ foldedText }: AnalyzedText, { start }: AddressSegment): string {
@@ -37,20 +42,19 @@ function isStreetAnchor(analysis: AnalyzedText, block: AddressSegment[], index: 
       other?.tokens.every(({ kind }) => kind === 'number'),
     ) ||
     [next, afterNext].some((other) => other && isLocality(other)) ||
-    STREET_PREPOSITION.test(getTextBefore(analysis, segment)) ||
+    PLACE_PREPOSITION.test(getTextBefore(analysis, segment)) ||
     hasAddressLabel(analysis, segment)
   );
 }
 
 /** "12 Mill Hill" and "Via Roma 5" are streets, where "2 Hard Drive 500GB" is not. */
 function hasStreetWordOrder({ tokens }: AddressSegment): boolean {
-  const kinds = tokens.map(({ kind }) => kind);
-  const firstWordKind = kinds.find((kind) => kind !== 'number');
-  const lastKind = kinds[kinds.length - 1];
-  return (
-    (kinds[0] === 'number' && lastKind === 'ambiguousStreetType') ||
-    (firstWordKind === 'ambiguousStreetType' && lastKind === 'number')
-  );
+  const firstWord = tokens.find(({ kind }) => kind !== 'number' && kind !== 'particle');
+  const lastToken = tokens[tokens.length - 1];
+  if (firstWord && isAmbiguousStreetType(firstWord) && firstWord.isLowerCase) return true;
+  if (lastToken.kind === 'number')
+    return firstWord !== undefined && isAmbiguousStreetType(firstWord);
+  return tokens[0].kind === 'number' && isAmbiguousStreetType(lastToken);
 }
 
 function isNumberedNameAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number) {
@@ -59,7 +63,11 @@ function isNumberedNameAnchor(analysis: AnalyzedText, block: AddressSegment[], i
   if (hasAddressLabel(analysis, segment)) return true;
   const following = block.slice(index + 1, index + 4);
   if (following.some(({ isCountry }) => isCountry)) return true;
-  if (POSTAL_CODE_AND_TOWN.test(getSpanText(analysis.text, segment))) return true;
+  const [text, nextText = ''] = block
+    .slice(index, index + 2)
+    .map((part) => getSpanText(analysis.text, part));
+  if (POSTAL_CODE_AND_TOWN.test(text)) return true;
+  if (STREET_AND_NUMBER.test(text) && SHORT_POSTAL_CODE_AND_TOWN.test(nextText)) return true;
 
   const numbers = segment.tokens.filter(({ kind }) => kind === 'number');
   if (numbers.every(({ foldedText }) => YEAR.test(foldedText))) return false;

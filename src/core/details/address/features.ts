@@ -3,10 +3,10 @@ import { getMonthsByName } from '../../dates/monthNames';
 import { foldCharacters } from '../../text/foldCharacters';
 import { countDigits, hasDigit } from '../text/characters';
 import { NUMBERED_NOUNS } from '../vocabulary/commonWords';
-import { COUNTRY_NAMES, REGION_CODES } from '../vocabulary/regions';
+import { COUNTRY_NAMES, POSTAL_CODE_FORMATS } from '../vocabulary/regions';
 import { createTermSet } from '../vocabulary/terms';
 import type { Segment } from './segments';
-import type { Token, TokenKind } from './tokens';
+import { isAmbiguousStreetType, type Token, type TokenKind } from './tokens';
 
 /** What a segment contributes to an address. */
 export interface AddressSegment extends Segment {
@@ -34,18 +34,6 @@ const COUNTRIES = new Set([
 ]);
 const NUMBERED_NOUN_SET = createTermSet(NUMBERED_NOUNS);
 
-function listCodes(codes: string): string {
-  return Array.from(createTermSet({ codes })).join('|').toUpperCase();
-}
-
-const POSTAL_CODE_FORMATS = {
-  au: String.raw`(?:${listCodes(REGION_CODES.au)}) \d{4}$`,
-  br: String.raw`CEP \d{5}-\d{3}`,
-  ca: String.raw`[A-Z]\d[A-Z] ?\d[A-Z]\d`,
-  gb: String.raw`[A-Z]{1,2}\d[A-Z\d]? \d[ABD-HJLNP-UW-Z]{2}`,
-  nl: String.raw`^[1-9]\d{3} ?[A-Z]{2} [A-Z][a-z]{1,30}`,
-  us: String.raw`(?:${listCodes(REGION_CODES.us)}) \d{5}(?:-\d{4})?`,
-};
 const POSTAL_CODE = new RegExp(
   String.raw`(?:^| )(?:${Object.values(POSTAL_CODE_FORMATS).join('|')})(?: |$)`,
 );
@@ -59,18 +47,25 @@ const MIN_PHONE_DIGIT_COUNT = 7;
 const MIN_NAME_LENGTH = 3;
 
 function isProperName({ kind, foldedText }: Token): boolean {
-  return (
-    (kind === 'name' || kind === 'ambiguousStreetType') && foldedText.length >= MIN_NAME_LENGTH
-  );
+  return kind === 'name' && foldedText.length >= MIN_NAME_LENGTH;
 }
 
 function isNumberedNoun({ foldedText }: Token): boolean {
   return NUMBERED_NOUN_SET.has(foldedText) || getMonthsByName(foldedText).length > 0;
 }
 
+function hasStreet(tokens: readonly Token[]): boolean {
+  const hasNumber = tokens.some(({ kind }) => kind === 'number');
+  return tokens.some(
+    ({ kind }, index) =>
+      kind === 'compoundStreet' ||
+      (kind === 'leadingStreetType' && tokens.length > 1) ||
+      (kind === 'trailingStreetType' && (index > 0 || hasNumber)),
+  );
+}
+
 export function describeSegment(text: string, segment: Segment): AddressSegment {
   const { tokens } = segment;
-  const hasKind = (...kinds: TokenKind[]) => tokens.some(({ kind }) => kinds.includes(kind));
   const joinFolded = (group: Token[]) => group.map(({ foldedText }) => foldedText).join(' ');
   const foldedText = joinFolded(tokens);
   const printedText = tokens.map(({ start, end }) => text.slice(start, end)).join(' ');
@@ -82,10 +77,8 @@ export function describeSegment(text: string, segment: Segment): AddressSegment 
   return {
     ...segment,
     hasNumber: hasDigit(foldedText),
-    hasStreet:
-      hasKind('compoundStreet') ||
-      (hasKind('leadingStreetType', 'trailingStreetType') && tokens.length > 1),
-    hasAmbiguousStreet: hasKind('ambiguousStreetType') && words.length > 1,
+    hasStreet: hasStreet(tokens),
+    hasAmbiguousStreet: tokens.some(isAmbiguousStreetType) && words.length > 1,
     hasUnit:
       POST_BOX.test(foldedText) ||
       tokens.some(({ kind }, index) => kind === 'unitType' && tokens[index + 1]?.kind === 'number'),
@@ -93,7 +86,8 @@ export function describeSegment(text: string, segment: Segment): AddressSegment 
     hasPlainPostalCode: outerTokens.some((token) => PLAIN_POSTAL_CODE.test(token.foldedText)),
     isCountry: COUNTRIES.has(joinFolded(words)),
     isNumberedName:
-      hasKind('number') && words.some((word) => isProperName(word) && !isNumberedNoun(word)),
+      words.length < tokens.length &&
+      words.some((word) => isProperName(word) && !isNumberedNoun(word)),
     isExcluded: words.length > MAX_WORD_COUNT || isPhoneNumber,
   };
 }

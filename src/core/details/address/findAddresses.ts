@@ -1,11 +1,13 @@
-import { findPatternSpans, type TextSpan } from '../../text/spans';
+import { findPatternSpans, getSpanText, type TextSpan } from '../../text/spans';
 import { splitWhere } from '../splitWhere';
 import { maskSpans } from '../text/maskSpans';
 import type { AnalyzedText } from '../types';
+import { AMBIGUOUS_LABELS } from '../vocabulary/regions';
+import { createTermSet } from '../vocabulary/terms';
 import { getIntersectionPrefixLength, hasAddressLabel, isAnchor, isLocality } from './anchors';
 import { describeSegment, type AddressSegment } from './features';
 import { groupSegments } from './segments';
-import { tokenizeAddressText, URL_PATTERN } from './tokens';
+import { tokenizeAddressText } from './tokens';
 
 // An address is found in three steps: the text is cut into segments of names and numbers, a
 // segment with a street, a unit or a postal code anchors it, and it grows over linked segments.
@@ -15,17 +17,25 @@ const MAX_PLAIN_SEGMENT_COUNT = 2;
 /** This many may stand between two pieces of evidence. */
 const MAX_BRIDGED_SEGMENT_COUNT = 3;
 
+const MAX_HOUSE_NUMBER_LENGTH = 5;
+
+const WEB_OR_EMAIL_ADDRESS = /(?<!\S)\S{0,80}(?:@|www\.|:\/\/)\S{1,200}/g;
+const AMBIGUOUS_LABEL_SET = createTermSet(AMBIGUOUS_LABELS);
+
 function isStreetLine(segment: AddressSegment): boolean {
   return segment.hasStreet || segment.hasAmbiguousStreet || segment.isNumberedName;
 }
 
-function hasOnlyNumbers({ tokens }: AddressSegment): boolean {
-  return tokens.every(({ kind }) => kind === 'number' || kind === 'ambiguousUnitType');
+/** A house number or a building on its own, before the street: "27", "Orchard House", "Block C". */
+function isBuilding({ tokens, hasAmbiguousStreet }: AddressSegment): boolean {
+  const [{ kind, foldedText }] = tokens;
+  if (tokens.length > 1) return hasAmbiguousStreet || kind === 'ambiguousUnitType';
+  return kind === 'number' && foldedText.length <= MAX_HOUSE_NUMBER_LENGTH;
 }
 
 function findFirstIndex(analysis: AnalyzedText, block: AddressSegment[], anchorIndex: number) {
   const anchor = block[anchorIndex];
-  const needsStreet = !anchor.hasStreet && !anchor.hasAmbiguousStreet;
+  let needsStreet = !anchor.hasStreet && !anchor.hasAmbiguousStreet;
   const minIndex = Math.max(0, anchorIndex - MAX_BRIDGED_SEGMENT_COUNT);
   let firstIndex = anchorIndex;
   for (let index = anchorIndex - 1; index >= minIndex && !block[index].isExcluded; index--) {
@@ -33,10 +43,11 @@ function findFirstIndex(analysis: AnalyzedText, block: AddressSegment[], anchorI
     const { link } = block[index + 1];
     if (link === 'blankLine') break;
     if (link === 'conjunction') return hasAddressLabel(analysis, segment) ? index : firstIndex;
-    if (hasOnlyNumbers(segment) || (needsStreet && isStreetLine(segment))) firstIndex = index;
+    const isStreet = needsStreet && isStreetLine(segment);
+    const isTown = needsStreet && anchor.hasPostalCode && index === anchorIndex - 1;
+    if (isStreet || isTown || isBuilding(segment)) firstIndex = index;
     else if (!needsStreet) break;
-    // The line or part before a postal code is its town.
-    else if (anchor.hasPostalCode && index === anchorIndex - 1) firstIndex = index;
+    if (isStreet) needsStreet = false;
   }
   return firstIndex;
 }
@@ -50,10 +61,13 @@ function findLastIndex(block: AddressSegment[], anchorIndex: number): number {
     const segment = block[index];
     if (segment.isExcluded || plainCount > MAX_BRIDGED_SEGMENT_COUNT) break;
     if (segment.link === 'conjunction') return index === anchorIndex + 1 ? index : lastIndex;
-    if (segment.isCountry || (!isComplete && (segment.hasUnit || isLocality(segment)))) {
+    const isEvidence = segment.hasUnit || isLocality(segment) || isStreetLine(segment);
+    if (segment.isCountry || (!isComplete && isEvidence)) {
       lastIndex = index;
       plainCount = 0;
-      isComplete ||= segment.hasNumber && !segment.hasUnit;
+      isComplete ||=
+        segment.hasPostalCode ||
+        (segment.hasPlainPostalCode && !segment.hasUnit && !segment.hasStreet);
     } else if (segment.link === 'blankLine') {
       break;
     } else if (
@@ -71,7 +85,7 @@ function getStart(analysis: AnalyzedText, segment: AddressSegment): number {
   const prefixLength = getIntersectionPrefixLength(analysis, segment);
   if (prefixLength > 0) return segment.start - prefixLength;
   const { tokens } = segment;
-  const index = tokens.findIndex(({ kind }) => kind !== 'name' && kind !== 'particle');
+  const index = tokens.findIndex(({ kind }) => !['name', 'minorWord', 'particle'].includes(kind));
   if (index === -1) return segment.start;
   const { kind, start } = tokens[index];
   const isHouseNumber =
@@ -81,15 +95,22 @@ function getStart(analysis: AnalyzedText, segment: AddressSegment): number {
     : segment.start;
 }
 
-function groupBlocks(segments: readonly AddressSegment[]): AddressSegment[][] {
-  return splitWhere(segments, (_, next) => next.link === 'none');
+function maskOtherContent({ text, foldedText, labels, dates, quantities }: AnalyzedText): string {
+  return maskSpans(text, [
+    ...labels.filter((label) => !AMBIGUOUS_LABEL_SET.has(getSpanText(foldedText, label))),
+    ...dates,
+    ...quantities,
+    ...findPatternSpans(text, WEB_OR_EMAIL_ADDRESS),
+  ]);
 }
 
 export function findAddresses(analysis: AnalyzedText): TextSpan[] {
-  const text = maskSpans(analysis.valueText, findPatternSpans(analysis.text, URL_PATTERN));
-  const segments = groupSegments(text, tokenizeAddressText(text, analysis.foldedText));
+  const text = maskOtherContent(analysis);
+  const segments = groupSegments(text, tokenizeAddressText(text, analysis.foldedText)).map(
+    (segment) => describeSegment(text, segment),
+  );
   const spans: TextSpan[] = [];
-  for (const block of groupBlocks(segments.map((segment) => describeSegment(text, segment)))) {
+  for (const block of splitWhere(segments, (_, next) => next.link === 'none')) {
     for (let index = 0; index < block.length; index++) {
       if (!isAnchor(analysis, block, index)) continue;
       const start = getStart(analysis, block[findFirstIndex(analysis, block, index)]);

@@ -1,6 +1,6 @@
 import type { TextSpan } from '../../text/spans';
 import { splitWhere } from '../splitWhere';
-import type { Token, TokenKind } from './tokens';
+import { isAmbiguousStreetType, type Token, type TokenKind } from './tokens';
 
 /** How a segment follows the one before it. After `none`, it cannot continue the same address. */
 export type SegmentLink = 'comma' | 'line' | 'blankLine' | 'conjunction' | 'none';
@@ -11,8 +11,8 @@ export interface Segment extends TextSpan {
   link: SegmentLink;
 }
 
-const WORD_GAP = /^(?:[ \t]{0,3}|\.|:| ?[(#] ?|\) ?)$/;
-const ABBREVIATION_GAP = /^[.:] {1,2}#?$/;
+const WORD_GAP = /^(?:[ \t]{0,3}|\.| ?[(#] ?|\) ?)$/;
+const ABBREVIATION_GAP = /^[.:] {0,2}#?$/;
 const MAX_ABBREVIATION_LENGTH = 4;
 const MAX_INITIAL_LENGTH = 2;
 const MAX_STREET_NAME_WORDS = 3;
@@ -35,6 +35,7 @@ function isAdjacent(text: string, previous: Token, next: Token): boolean {
   if (!ABBREVIATION_GAP.test(gap)) return false;
   if (previous.kind === 'number')
     return next.kind === 'unitType' || next.kind.endsWith('StreetType');
+  if (previous.kind === 'compoundStreet') return next.kind === 'number';
   const maxLength = previous.kind === 'name' ? MAX_INITIAL_LENGTH : MAX_ABBREVIATION_LENGTH;
   return previous.foldedText.length <= maxLength;
 }
@@ -57,10 +58,19 @@ function isBetweenNameAndNumber(phrase: readonly Token[], index: number): boolea
   return phrase[index - 1]?.kind === 'name' && phrase[index + 1]?.kind === 'number';
 }
 
+/** "14 place du Marché", "via Roma 5". */
+function isLowerCaseStreetType(phrase: readonly Token[], index: number): boolean {
+  const nextKind = phrase[index + 1]?.kind;
+  return isAmbiguousStreetType(phrase[index]) && (nextKind === 'name' || nextKind === 'particle');
+}
+
 function markLowerCaseNames(phrase: readonly Token[]): Token[] {
   return phrase.map((token, index) => {
     if (token.kind !== 'lowerCaseWord') return token;
-    const isName = isInLowerCaseStreet(phrase, index) || isBetweenNameAndNumber(phrase, index);
+    const isName =
+      isLowerCaseStreetType(phrase, index) ||
+      isInLowerCaseStreet(phrase, index) ||
+      isBetweenNameAndNumber(phrase, index);
     return isName ? { ...token, kind: 'name' } : token;
   });
 }

@@ -1,6 +1,6 @@
-import { findPatternSpans, getSpanText, type TextSpan } from '../../text/spans';
+import type { TextSpan } from '../../text/spans';
 import { countDigits, hasDigit, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
-import { STOP_WORDS } from '../vocabulary/commonWords';
+import { SALUTATIONS, STOP_WORDS } from '../vocabulary/commonWords';
 import {
   AMBIGUOUS_STREET_TYPES,
   AMBIGUOUS_UNIT_TYPES,
@@ -15,10 +15,10 @@ import { createTermSet } from '../vocabulary/terms';
 export type TokenKind =
   | 'number'
   | 'name'
+  | 'minorWord'
   | 'particle'
   | 'leadingStreetType'
   | 'trailingStreetType'
-  | 'ambiguousStreetType'
   | 'compoundStreet'
   | 'unitType'
   | 'ambiguousUnitType'
@@ -32,52 +32,73 @@ export interface Token extends TextSpan {
 }
 
 const WORD_CHARACTER = String.raw`[${LETTERS}\d°ºª∆]`;
-const TOKEN_PATTERN = new RegExp(`${WORD_CHARACTER}(?:['/-]?${WORD_CHARACTER}){0,60}`, 'g');
-/** Web and e-mail addresses. */
-export const URL_PATTERN = /(?<!\S)\S{0,80}(?:@|www\.|:\/\/)\S{1,200}/g;
+// Where recognition dropped a space: "MillLane", "12MAIN", "Flat3", "WA98052". "Be" is "ße".
+const DROPPED_SPACE = String.raw`(?<=[a-z]{2})(?!Be(?![a-z]))[A-Z]|(?<=\d)[A-Za-z]{3}|(?<=[A-Za-z]{3})-?\d|(?<=[A-Z]{2})\d{4}`;
+const TOKEN_PATTERN = new RegExp(
+  `${WORD_CHARACTER}(?:(?!${DROPPED_SPACE})['/-]?${WORD_CHARACTER}){0,60}`,
+  'g',
+);
 
 // ZIP+4, and Brazilian and Portuguese postal codes, have more digits than other address numbers.
-const LONG_POSTAL_CODE = /^(?:[a-z]{2})?\d{4,5}-\d{3,4}$/;
+const LONG_POSTAL_CODE = /^\d{4,5}-\d{3,4}$/;
 const MAX_NUMBER_DIGIT_COUNT = 6;
 // Recognition has no "ß", and puts one or two other letters in its place.
 const COMPOUND_STREET = new RegExp(
-  `..(?:${Array.from(createTermSet(STREET_SUFFIXES)).join('|')}|stra[^dgnt]{1,2}e)(?:\\d{1,4}[a-z]?)?$`,
+  `^.{3,40}(?:${Array.from(createTermSet(STREET_SUFFIXES)).join('|')}|stra[^dgnt]{1,2}e)$`,
 );
+// In a line this short, a capitalised stop word is part of a name: "27 The Ridings".
+const MAX_ADDRESS_LINE_LENGTH = 40;
+const LINE_PATTERN = /[^\n\f]{1,5000}/g;
 
 const STOP_WORD_SET = createTermSet(STOP_WORDS);
 const AMBIGUOUS_STREET_TYPE_SET = createTermSet(AMBIGUOUS_STREET_TYPES);
 const TERM_SETS: [TokenKind, Set<string>][] = [
   ['trailingStreetType', createTermSet(TRAILING_STREET_TYPES)],
   ['leadingStreetType', createTermSet(LEADING_STREET_TYPES)],
+  ['stopWord', createTermSet(SALUTATIONS)],
   ['unitType', createTermSet(UNIT_TYPES)],
   ['ambiguousUnitType', createTermSet(AMBIGUOUS_UNIT_TYPES)],
 ];
 const PARTICLE_SET = createTermSet(NAME_PARTICLES);
 
-function classifyToken(text: string, foldedText: string, isCaseless: boolean): TokenKind {
-  if (COMPOUND_STREET.test(foldedText)) return 'compoundStreet';
-  if (hasDigit(text)) {
-    const isShort = countDigits(text) <= MAX_NUMBER_DIGIT_COUNT;
-    return isShort || LONG_POSTAL_CODE.test(foldedText) ? 'number' : 'stopWord';
-  }
-  const termKind = TERM_SETS.find(([, terms]) => terms.has(foldedText))?.[0];
-  if (termKind) return termKind;
-  // Initials and region codes such as "IN", "ON" and "OR".
-  if (text.length <= 2 && !hasLowerCase(text) && text !== 'I') return 'name';
-  if (STOP_WORD_SET.has(foldedText)) return 'stopWord';
-  const isLowerCase = hasLowerCase(text) && !hasUpperCase(text);
-  if (isLowerCase && PARTICLE_SET.has(foldedText)) return 'particle';
-  if (isLowerCase && !isCaseless) return 'lowerCaseWord';
-  return AMBIGUOUS_STREET_TYPE_SET.has(foldedText) ? 'ambiguousStreetType' : 'name';
+interface LineStyle {
+  /** Without any capital in the text, every word that is not a stop word may be a name. */
+  isCaseless: boolean;
+  isShort: boolean;
 }
 
-/** In text without any capital, every word that is not a stop word may be a name. */
+function classifyWord(word: string, foldedWord: string, style: LineStyle): TokenKind {
+  const isLowerCase = hasLowerCase(word) && !hasUpperCase(word);
+  const canBeName = !isLowerCase || style.isCaseless;
+  const termKind = TERM_SETS.find(([, terms]) => terms.has(foldedWord))?.[0];
+  if (termKind) return termKind;
+  if (canBeName && COMPOUND_STREET.test(foldedWord)) return 'compoundStreet';
+  if (hasDigit(word)) {
+    const isShort = countDigits(word) <= MAX_NUMBER_DIGIT_COUNT;
+    return isShort || LONG_POSTAL_CODE.test(foldedWord) ? 'number' : 'stopWord';
+  }
+  // Region codes such as "IN", "ON" and "OR".
+  if (word.length === 2 && !hasLowerCase(word)) return 'name';
+  if (STOP_WORD_SET.has(foldedWord))
+    return style.isShort && !isLowerCase ? 'minorWord' : 'stopWord';
+  if (isLowerCase && PARTICLE_SET.has(foldedWord)) return 'particle';
+  return canBeName ? 'name' : 'lowerCaseWord';
+}
+
+export function isAmbiguousStreetType({ foldedText }: Token): boolean {
+  return AMBIGUOUS_STREET_TYPE_SET.has(foldedText);
+}
+
 export function tokenizeAddressText(text: string, foldedText: string): Token[] {
   const isCaseless = !hasUpperCase(text);
-  return findPatternSpans(text, TOKEN_PATTERN).map((span) => {
-    const word = getSpanText(text, span);
-    const foldedWord = getSpanText(foldedText, span);
-    const kind = classifyToken(word, foldedWord, isCaseless);
-    return { ...span, kind, foldedText: foldedWord, isLowerCase: !hasUpperCase(word) };
+  return Array.from(text.matchAll(LINE_PATTERN)).flatMap(({ 0: line, index: lineStart }) => {
+    const style = { isCaseless, isShort: line.length <= MAX_ADDRESS_LINE_LENGTH };
+    return Array.from(line.matchAll(TOKEN_PATTERN), ({ 0: word, index }) => {
+      const start = lineStart + index;
+      const end = start + word.length;
+      const foldedWord = foldedText.slice(start, end);
+      const kind = classifyWord(word, foldedWord, style);
+      return { start, end, kind, foldedText: foldedWord, isLowerCase: !hasUpperCase(word) };
+    });
   });
 }

@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { foldCharacters } from '../../text/foldCharacters';
-import { getSpanText, removeOverlaps, type TextSpan } from '../../text/spans';
+import { getSpanText, removeOverlaps, trimSpan, type TextSpan } from '../../text/spans';
 import { CJK_CHARACTER, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
 import { createCompactText, getCompactKey } from '../text/compactText';
 import { listTerms } from '../vocabulary/terms';
@@ -11,9 +11,9 @@ import { LABEL_VOCABULARIES, type Label, type LabelKind } from './labelKinds';
 
 interface Term {
   kind: LabelKind;
+  text: string;
   key: string;
   maxEdits: number;
-  requiresUpperCase: boolean;
 }
 
 interface Seed {
@@ -30,19 +30,23 @@ const SEED_LENGTH = 4;
 const MIN_KEY_LENGTH = 2;
 /** A key of at least each of these lengths tolerates one more edit. */
 const EDIT_KEY_LENGTHS = [9, 11, 16];
-/** Shorter keys need a word boundary at both ends, and longer ones at either end. */
-const MIN_EMBEDDED_KEY_LENGTH = 10;
+/** A match scores its key's length, less this much for each edit. */
+const EDIT_PENALTY = 2;
+/** A lower score needs a word boundary at both ends, and this score at either end. */
+const MIN_EMBEDDED_SCORE = 9;
 /** Shorter keys match letter for letter, apart from dots and slashes: "D.O.B.", but not "I'd". */
 const MIN_INEXACT_KEY_LENGTH = 4;
-const EDIT_PENALTY = 2.5;
+
 const WINDOW_SHIFTS = [0, -1, 1];
 
+// An inexact match must not take the first digits of its value, or a line break.
+const VALUE_CHARACTER = /[\d\s]/;
 const LETTER = new RegExp(`[${LETTERS}]`);
 
 function createTerm(kind: LabelKind, text: string): Term {
   const key = getCompactKey(foldCharacters(text));
   const maxEdits = EDIT_KEY_LENGTHS.filter((length) => key.length >= length).length;
-  return { kind, key, maxEdits, requiresUpperCase: hasUpperCase(text) };
+  return { kind, text, key, maxEdits };
 }
 
 function buildSeedIndex(): Map<string, Seed[]> {
@@ -91,29 +95,29 @@ function isWordBoundary(text: string, position: number): boolean {
   return hasLowerCase(before) && hasUpperCase(after);
 }
 
-/** An inexact match must not take the first digits of its value, or a line break. */
-function trimToLetters(text: string, span: TextSpan): TextSpan {
-  let { start, end } = span;
-  while (start < end && /[\d\s]/.test(text[start])) start++;
-  while (start < end && /[\d\s]/.test(text[end - 1])) end--;
-  return { start, end };
+function foldAbbreviation(text: string): string {
+  return foldCharacters(text).replace(/[./]/g, '').replace('0', 'o');
 }
 
-function isValidMatch(text: string, span: TextSpan, { key, requiresUpperCase }: Term): boolean {
+function isValidMatch(text: string, span: TextSpan, term: Term, score: number): boolean {
+  if (CJK_CHARACTER.test(term.key)) return true;
   const matchedText = getSpanText(text, span);
-  if (CJK_CHARACTER.test(key)) return true;
-  if (requiresUpperCase && hasLowerCase(matchedText)) return false;
+  if (hasUpperCase(term.text) && hasLowerCase(matchedText)) return false;
   if (/\d\d|[\n\f]/.test(matchedText)) return false;
+  if (term.key.length < MIN_INEXACT_KEY_LENGTH) {
+    if (foldAbbreviation(matchedText) !== foldAbbreviation(term.text)) return false;
+  } else if (matchedText.length < MIN_INEXACT_KEY_LENGTH) {
+    return false;
+  }
+
   const boundaries = [span.start, span.end].filter((position) => isWordBoundary(text, position));
-  if (key.length >= MIN_EMBEDDED_KEY_LENGTH) return boundaries.length > 0;
-  if (key.length < MIN_INEXACT_KEY_LENGTH && /[\d\s'’-]/.test(matchedText)) return false;
-  return boundaries.length === 2 && matchedText.length >= Math.min(key.length, SEED_LENGTH);
+  return boundaries.length >= (score >= MIN_EMBEDDED_SCORE ? 1 : 2);
 }
 
 /** Finds the vocabulary's terms, also when misread or joined. Sorted and disjoint. */
-export function findLabels(text: string): Label[] {
+export function findLabels(text: string, foldedText: string): Label[] {
   seedIndex ??= buildSeedIndex();
-  const { characters, getSourceSpan } = createCompactText(foldCharacters(text));
+  const { characters, getSourceSpan } = createCompactText(foldedText);
   const matches: (Label & { score: number })[] = [];
   for (let position = 0; position < characters.length; position++) {
     for (let length = MIN_KEY_LENGTH; length <= SEED_LENGTH; length++) {
@@ -122,9 +126,10 @@ export function findLabels(text: string): Label[] {
       for (const { term, offset } of seeds) {
         const alignment = alignTerm(characters, position - offset, term);
         if (!alignment) continue;
-        const span = trimToLetters(text, getSourceSpan(alignment.start, alignment.end));
+        const span = trimSpan(text, getSourceSpan(alignment.start, alignment.end), VALUE_CHARACTER);
         const score = term.key.length - EDIT_PENALTY * alignment.editCount;
-        if (isValidMatch(text, span, term)) matches.push({ ...span, kind: term.kind, score });
+        if (isValidMatch(text, span, term, score))
+          matches.push({ ...span, kind: term.kind, score });
       }
     }
   }

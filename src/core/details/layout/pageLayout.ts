@@ -11,14 +11,12 @@ export interface LayoutLine extends Line, TextSpan {
 
 /** A page as one string, so that text rules run on it, with the position of every word. */
 export interface PageLayout {
-  /** Paragraph by paragraph: a column is read to its end before the one beside it. */
+  /** Lines end with a line feed, and paragraphs with a form feed. */
   text: string;
   lines: LayoutLine[];
   neighbors: NeighborIndex<LayoutLine>;
   size: Size;
 }
-
-export const PARAGRAPH_BREAK = '\f';
 
 /** In line heights. */
 const MAX_LINE_GAP = 1.2;
@@ -45,10 +43,9 @@ function groupParagraphs(lines: readonly Line[]): Line[][] {
   });
 }
 
-export function buildPageLayout(page: PageRecognition): PageLayout {
+function createLayout(paragraphs: Line[][], { width, height }: Size): PageLayout {
   const lines: LayoutLine[] = [];
   let position = 0;
-  const paragraphs = groupParagraphs(buildLines(page));
   for (const line of paragraphs.flat()) {
     const start = position;
     const words = line.words.map(({ text, box }) => {
@@ -60,7 +57,16 @@ export function buildPageLayout(page: PageRecognition): PageLayout {
   }
 
   const getLineText = ({ words }: Line) => words.map((word) => word.text).join(' ');
-  const text = paragraphs.map((group) => group.map(getLineText).join('\n')).join(PARAGRAPH_BREAK);
-  const size = { width: page.width, height: page.height };
-  return { text, lines, neighbors: createNeighborIndex(lines), size };
+  const text = paragraphs.map((group) => group.map(getLineText).join('\n')).join('\f');
+  return { text, lines, neighbors: createNeighborIndex(lines), size: { width, height } };
+}
+
+/** Paragraph by paragraph: a column is read to its end before the one beside it. */
+export function buildPageLayout(page: PageRecognition): PageLayout {
+  return createLayout(groupParagraphs(buildLines(page)), page);
+}
+
+/** In the reading order of `page.textBlocks`. */
+export function buildRowLayout(page: PageRecognition): PageLayout {
+  return createLayout([buildLines(page)], page);
 }

@@ -1,6 +1,6 @@
 import { clampBox, normalizeBox, padBox, uniteBoxes, type Box, type Size } from '../../geometry';
 import type { Detail } from '../../model';
-import { findOverlappingSpans, getSpanText, type TextSpan } from '../../text/spans';
+import { findOverlappingSpans, type TextSpan } from '../../text/spans';
 import { CJK_CHARACTER } from '../text/characters';
 import type { DetailSpan } from '../types';
 import { convertToPage } from './frame';
@@ -11,6 +11,10 @@ const PADDING_X = 0.4;
 const PADDING_Y = 0.18;
 /** In line heights. A position inside a word is only estimated. */
 const WORD_SPLIT_MARGIN = 0.25;
+
+/** In line heights. */
+const MISSED_CHARACTER_WIDTH = 0.45;
+const MISSED_HOUSE_NUMBER_WIDTH = 1.2;
 
 const NARROW_CHARACTER = /[ijlftrI.,:;'|!/()-]/;
 const LOWER_CASE_LETTER = /[a-z]/;
@@ -50,14 +54,24 @@ export function normalizeFrameBox(frameBox: Box, angle: number, pageSize: Size):
   return clampBox(normalizeBox(convertToPage(frameBox, angle), pageSize));
 }
 
-/** One padded detail for each line that `span` touches. */
-export function locateSpan(layout: PageLayout, span: DetailSpan): Detail[] {
-  return findOverlappingSpans(layout.lines, span).map((line) => ({
-    category: span.category,
-    box: normalizeFrameBox(padTextBox(getSpanBox(line, span)), line.angle, layout.size),
-    matchedText: getSpanText(layout.text, {
-      start: Math.max(span.start, line.start),
-      end: Math.min(span.end, line.end),
-    }),
-  }));
+/** One padded detail for each line that `span` touches. `extraPaddingX` is in line heights. */
+export function locateSpan(layout: PageLayout, span: DetailSpan, extraPaddingX = 0): Detail[] {
+  return findOverlappingSpans(layout.lines, span).map((line) => {
+    const spanBox = getSpanBox(line, span);
+    const paddedBox = padTextBox(padBox(spanBox, extraPaddingX * spanBox.h, 0));
+    return {
+      category: span.category,
+      box: normalizeFrameBox(paddedBox, line.angle, layout.size),
+      matchedText: layout.text.slice(
+        Math.max(span.start, line.start),
+        Math.min(span.end, line.end),
+      ),
+    };
+  });
+}
+
+/** Security print makes engines miss the end of a value, so its box reaches further. */
+export function locateIdentitySpan(layout: PageLayout, span: DetailSpan): Detail[] {
+  const isAddress = span.category === 'address';
+  return locateSpan(layout, span, isAddress ? MISSED_HOUSE_NUMBER_WIDTH : MISSED_CHARACTER_WIDTH);
 }

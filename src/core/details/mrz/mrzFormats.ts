@@ -33,15 +33,15 @@ const MRZ_FORMATS: Record<string, MrzFormat> = {
   frenchIdCard: {
     rowLength: 36,
     rowSpacing: 2.5,
-    rowPatterns: [/^IDFRA[A-Z<]{10}/, /^\d{4}[A-Z\d]{3}\d{6}[A-Z]{2}/],
+    rowPatterns: [/^IDFRA[A-Z<]{10}/, /^\d{4}[A-Z\d]{3}\d{6}/],
   },
   drivingLicence: { rowLength: 30, rowSpacing: 0, rowPatterns: [/^D1[A-Z]{3}/] },
 };
 
 /** The format that explains most of the normalised `lines`, if any explains one. */
-export function findMrzFormat(lines: readonly string[]): MrzFormat | undefined {
+export function findMrzFormat(lines: readonly { text: string }[]): MrzFormat | undefined {
   const countMatchedRows = ({ rowPatterns }: MrzFormat) =>
-    rowPatterns.filter((pattern) => lines.some((line) => pattern.test(line))).length;
+    rowPatterns.filter((pattern) => lines.some(({ text }) => pattern.test(text))).length;
   return Object.values(MRZ_FORMATS)
     .filter((format) => countMatchedRows(format) > 0)
     .sort((a, b) => countMatchedRows(b) - countMatchedRows(a))[0];

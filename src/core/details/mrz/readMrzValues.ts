@@ -1,7 +1,6 @@
 import { parse } from 'mrz';
-import { findMrzLines, normalizeMrzLine } from './findMrzLines';
+import type { MrzLine } from './findMrzLines';
 import { findMrzFormat } from './mrzFormats';
-import { getSpanText } from '../../text/spans';
 
 export interface MrzValues {
   /** As YYMMDD. */
@@ -11,20 +10,24 @@ export interface MrzValues {
   documentNumber?: string;
 }
 
+/** `parse` gives null for a check digit that fails. A misread date would mislead other rules. */
+function getVerifiedDate(date?: string | null, checkDigit?: string | null): string | undefined {
+  return date && checkDigit && /^\d{6}$/.test(date) ? date : undefined;
+}
+
 /** Reads the fields that the document prints elsewhere too. Missing rows and tails are filled. */
-export function readMrzValues(text: string): MrzValues {
-  const lines = findMrzLines(text).map((span) => normalizeMrzLine(getSpanText(text, span)));
+export function readMrzValues(lines: readonly MrzLine[]): MrzValues {
   const format = findMrzFormat(lines);
   if (!format) return {};
 
   const rows = format.rowPatterns.map((pattern) => {
-    const row = lines.find((line) => pattern.test(line)) ?? '';
+    const row = lines.find(({ text }) => pattern.test(text))?.text ?? '';
     return row.padEnd(format.rowLength, '<').slice(0, format.rowLength);
   });
   const { fields } = parse(rows, { autocorrect: true });
   return {
-    birthDate: fields.birthDate ?? undefined,
-    expiryDate: fields.expirationDate ?? undefined,
+    birthDate: getVerifiedDate(fields.birthDate, fields.birthDateCheckDigit),
+    expiryDate: getVerifiedDate(fields.expirationDate, fields.expirationDateCheckDigit),
     documentNumber: fields.documentNumber ?? undefined,
   };
 }

@@ -2,16 +2,22 @@ import { CJK } from '../text/characters';
 import { createPatternRecognizer } from './patternRecognizer';
 
 const NUMERAL = String.raw`[\d一二三四五六七八九十]`;
-const DISTRICT = /[省市县縣県区區郡镇鎮乡鄉村町]|[시군구] /;
-const STREET_NUMBER = new RegExp(
-  String.raw`${NUMERAL} ?(?:[号號番巷弄室楼樓栋棟组組鄰]|丁目)|[${CJK}] ?\d{1,4}[-ー]\d|[路街道로길] ?\d`,
+const DISTRICT = '[省市县縣県区區郡镇鎮乡鄉村町시군구]';
+const DOOR = `${NUMERAL} ?(?:[号號番巷弄室楼樓栋棟组組鄰]|丁目)`;
+const ADDRESS_SIGN = new RegExp(
+  [
+    '^〒',
+    `(?:${DISTRICT}|[路街道]).{0,20}${DOOR}`,
+    String.raw`${DISTRICT}.{0,20}(?:\d[-ー]\d|[路街道로길] ?\d)`,
+    `[省市县縣県都府].{1,6}${DISTRICT}.{1,20}`,
+  ].join('|'),
 );
+// A police bureau, a company or a bank branch is named after its district too.
+const ORGANIZATION = /(?:局|公司|会社|委员会|委員会|支行|政府)$/;
 
 /** Chinese, Japanese and Korean addresses, which run from the region down to the door. */
 export const cjkAddressRecognizer = createPatternRecognizer({
   category: 'address',
   pattern: new RegExp(String.raw`(?:〒 ?\d{3}-?\d{4}|[${CJK}])(?: ?[${CJK}\dA-Z()-]){0,80}`, 'g'),
-  validate: (value, labelKinds) =>
-    value.startsWith('〒') ||
-    (DISTRICT.test(value) && (STREET_NUMBER.test(value) || labelKinds.includes('address'))),
+  validate: (value) => ADDRESS_SIGN.test(value) && (/\d/.test(value) || !ORGANIZATION.test(value)),
 });

@@ -3,36 +3,50 @@ import type { TextSpan } from '../../text/spans';
 import { countDigits, getAlphanumerics, hasDigit } from '../text/characters';
 import type { Recognizer } from '../types';
 
-const START = /(?:(?<![a-z\d])|(?<=iban))([a-z]{2})(?:\d[\do]|o\d)/g;
-const GROUPS = /^[a-z\d]{1,34}(?:[ \n.-]{1,2}[a-z\d]{1,34}){0,11}/;
-const GROUP = /[a-z\d]{1,34}/g;
+// A country code and check digits, also where the space before them was dropped: "KontoDE89".
+const START = /(?:(?:(?<![A-Z\d])|(?<=IBAN))[A-Z]{2}|\b[a-z]{2})(?:\d[\dO]|O\d)/g;
+const GROUPS = /^[a-z\d]{1,40}(?:[ \n.-]{1,2}[a-z\d]{1,34}){0,11}/;
+const GROUP = /[a-z\d]{1,40}/g;
 const MAX_PRINTED_LENGTH = 60;
-/** How many characters recognition may have added or dropped. */
+/** How many characters recognition may have dropped. */
 const LENGTH_TOLERANCE = 2;
 const MIN_DIGIT_SHARE = 0.55;
 
-/** Takes groups from `start` until they have the length that the country prescribes. */
-function findIbanAt(foldedText: string, start: number, length: number): TextSpan[] {
-  const [groups = ''] = GROUPS.exec(foldedText.slice(start, start + MAX_PRINTED_LENGTH)) ?? [];
-  let end = start;
-  let iban = '';
+/** The leading groups of `foldedText`, up to `length` characters without their separators. */
+function takeGroups(foldedText: string, length: number): string {
+  const [groups = ''] = GROUPS.exec(foldedText) ?? [];
+  let end = 0;
+  let missingCount = length;
   for (const { 0: group, index } of groups.matchAll(GROUP)) {
-    if (iban.length >= length || (iban.length >= length - LENGTH_TOLERANCE && !hasDigit(group))) {
-      break;
-    }
-    end = start + index + group.length;
-    iban = getAlphanumerics(foldedText.slice(start, end));
+    if (missingCount <= (hasDigit(group) ? 0 : LENGTH_TOLERANCE)) break;
+    end = index + group.length;
+    missingCount -= group.length;
   }
-  const looksLikeIban =
-    iban.length >= length - LENGTH_TOLERANCE && countDigits(iban) >= MIN_DIGIT_SHARE * iban.length;
-  return looksLikeIban || isValidIBAN(iban.toUpperCase()) ? [{ start, end }] : [];
+  return groups.slice(0, end);
+}
+
+function looksLikeIban(iban: string, length: number): boolean {
+  return (
+    iban.length >= length - LENGTH_TOLERANCE && countDigits(iban) >= MIN_DIGIT_SHARE * iban.length
+  );
+}
+
+/** On one line the shape is enough. Only a valid checksum joins two lines into one IBAN. */
+function findIbanAt(foldedText: string, start: number, length: number): TextSpan[] {
+  const printed = takeGroups(foldedText.slice(start, start + MAX_PRINTED_LENGTH), length);
+  if (isValidIBAN(getAlphanumerics(printed).toUpperCase())) {
+    return [{ start, end: start + printed.length }];
+  }
+  const [firstLine] = printed.split('\n');
+  const isIban = looksLikeIban(getAlphanumerics(firstLine), length);
+  return isIban ? [{ start, end: start + firstLine.length }] : [];
 }
 
 export const ibanRecognizer: Recognizer = {
   category: 'account',
-  findSpans: ({ foldedText }) =>
-    Array.from(foldedText.matchAll(START)).flatMap(({ 1: countryCode, index }) => {
-      const length = countrySpecs[countryCode.toUpperCase()]?.chars;
+  findSpans: ({ text, foldedText }) =>
+    Array.from(text.matchAll(START)).flatMap(({ 0: prefix, index }) => {
+      const length = countrySpecs[prefix.slice(0, 2).toUpperCase()]?.chars;
       return length ? findIbanAt(foldedText, index, length) : [];
     }),
 };

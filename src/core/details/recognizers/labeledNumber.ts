@@ -7,7 +7,7 @@ const MIN_DIGIT_COUNT = 5;
 const MIN_MIXED_LENGTH = 6;
 const MIN_MIXED_DIGIT_COUNT = 2;
 // "12months", "VAT 20", "FOR 2024": a word beside a count or a year.
-const WORD_WITH_NUMBER = /[a-z]{4}|^[A-Z ]{1,8} (?:\d{1,3}|(?:19|20)\d\d)$/;
+const WORD_WITH_NUMBER = /[a-z]{4}|^\d{1,2}[A-Z]{5}|^[A-Z ]{1,8} (?:\d{1,3}|(?:19|20)\d\d)$/;
 
 function isIdentifier(value: string): boolean {
   if (countDigits(value) >= MIN_DIGIT_COUNT) return !YEAR_RANGE.test(value);

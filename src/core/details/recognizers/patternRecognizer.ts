@@ -1,7 +1,7 @@
 import type { DetectionCategory } from '../../model';
 import { findPatternSpans, getSpanText } from '../../text/spans';
 import type { LabelKind } from '../labels/labelKinds';
-import type { Recognizer } from '../types';
+import type { AnalyzedText, Recognizer } from '../types';
 
 interface PatternRule {
   category: DetectionCategory;
@@ -11,7 +11,7 @@ interface PatternRule {
   source?: 'text' | 'valueText';
   /** When set, a match counts only under a label of one of these kinds. */
   context?: readonly LabelKind[];
-  validate?(value: string, labelKinds: readonly LabelKind[]): boolean;
+  validate?(value: string, labelKinds: readonly LabelKind[], analysis: AnalyzedText): boolean;
 }
 
 /** True for a number that is labelled only as an invoice number, an order number or the like. */
@@ -27,7 +27,7 @@ export function createPatternRecognizer(rule: PatternRule): Recognizer {
       findPatternSpans(analysis[source], pattern).filter((span) => {
         const labelKinds = analysis.findNumberLabels(span);
         if (context && !labelKinds.some((kind) => context.includes(kind))) return false;
-        return validate?.(getSpanText(analysis.text, span), labelKinds) ?? true;
+        return validate?.(getSpanText(analysis.text, span), labelKinds, analysis) ?? true;
       }),
   };
 }

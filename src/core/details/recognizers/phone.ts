@@ -13,6 +13,8 @@ const PHONE_PATTERN = new RegExp(
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 const MIN_MEAN_GROUP_LENGTH = 1.8;
+// An item's code beside its quantity, on a receipt.
+const CODE_AND_COUNT = /^[1-9] \d{6,14}$|^\d{6,14} \d$/;
 const THOUSANDS = /^[1-9]\d{0,2}(?:\.\d{3}){2,4}$|^[1-9](?: \d{3}){2}$/;
 
 /** Where a number is commonly written without separators, with the shape it has there. */
@@ -41,7 +43,7 @@ function hasPhoneShape(value: string): boolean {
     );
   }
   const groupCount = number.split(/\D/).filter(Boolean).length;
-  return digits.length / groupCount >= MIN_MEAN_GROUP_LENGTH;
+  return digits.length / groupCount >= MIN_MEAN_GROUP_LENGTH && !CODE_AND_COUNT.test(number);
 }
 
 export const labeledPhoneRecognizer = createPatternRecognizer({
@@ -54,5 +56,7 @@ export const labeledPhoneRecognizer = createPatternRecognizer({
 export const unlabeledPhoneRecognizer = createPatternRecognizer({
   category: 'phone',
   pattern: PHONE_PATTERN,
-  validate: (value, labelKinds) => !isReference(labelKinds) && hasPhoneShape(value),
+  // An identity document's numbers are left to `unexplainedNumberRecognizer`.
+  validate: (value, labelKinds, { isIdentityDocument }) =>
+    !isIdentityDocument && !isReference(labelKinds) && hasPhoneShape(value),
 });

@@ -1,10 +1,10 @@
 import type { Box } from '../../geometry';
 import type { Detail } from '../../model';
-import { findOverlappingSpans, getSpanText } from '../../text/spans';
+import { findOverlappingSpans, getSpanText, type TextSpan } from '../../text/spans';
 import type { Label } from '../labels/labelKinds';
 import { getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
 import type { LayoutLine, PageLayout } from '../layout/pageLayout';
-import { getSpanBox, locateSpan, normalizeFrameBox } from '../layout/spanBoxes';
+import { getSpanBox, locateIdentitySpan, normalizeFrameBox } from '../layout/spanBoxes';
 import { CJK_CHARACTER, hasDigit } from '../text/characters';
 import type { DetailSpan } from '../types';
 
@@ -16,6 +16,7 @@ type FieldCategory = 'address' | 'birthDate' | 'idNumber';
 interface IdentityPage {
   layout: PageLayout;
   labels: readonly Label[];
+  dates: readonly TextSpan[];
   spans: readonly DetailSpan[];
 }
 
@@ -27,6 +28,7 @@ interface Caption {
   box: Box;
 }
 
+const MAX_ADDRESS_COUNT = 8;
 const MAX_ADDRESS_LINE_COUNT = 4;
 /** In line heights. */
 const MAX_GAP_BELOW = 1.2;
@@ -46,11 +48,14 @@ function findCaptions({ layout, labels }: IdentityPage, category: FieldCategory)
   });
 }
 
-/** True unless `line` is a caption, or holds a detail of another category. */
+/** True unless `line` is a caption, a date, or mostly a detail of another category. */
 function canHoldValue(page: IdentityPage, line: LayoutLine, category: FieldCategory): boolean {
   return (
     findOverlappingSpans(page.labels, line).length === 0 &&
-    findOverlappingSpans(page.spans, line).every((span) => span.category === category)
+    findOverlappingSpans(page.dates, line).length === 0 &&
+    findOverlappingSpans(page.spans, line).every(
+      (span) => span.category === category || span.end - span.start < (line.end - line.start) / 2,
+    )
   );
 }
 
@@ -88,7 +93,7 @@ function findAddressField(page: IdentityPage, caption: Caption): Detail[] {
     line = findLineBelow(page, line);
   }
   return valueSpans.flatMap(({ start, end }) =>
-    locateSpan(page.layout, { category: 'address', start, end }),
+    locateIdentitySpan(page.layout, { category: 'address', start, end }),
   );
 }
 
@@ -108,7 +113,7 @@ function findMissingField(page: IdentityPage, category: FieldCategory): Detail[]
   const caption = findCaptions(page, category).pop();
   if (!caption || page.spans.some((span) => span.category === category)) return [];
   const line = findValueLine(page, caption);
-  if (line) return locateSpan(page.layout, { category, start: line.start, end: line.end });
+  if (line) return locateIdentitySpan(page.layout, { category, start: line.start, end: line.end });
   const valueBox = getUnreadValueBox(page, caption);
   const box = normalizeFrameBox(valueBox, caption.line.angle, page.layout.size);
   return [{ category, box, matchedText: null }];
@@ -116,7 +121,9 @@ function findMissingField(page: IdentityPage, category: FieldCategory): Detail[]
 
 export function findCaptionedFields(page: IdentityPage): Detail[] {
   return [
-    ...findCaptions(page, 'address').flatMap((caption) => findAddressField(page, caption)),
+    ...findCaptions(page, 'address')
+      .slice(0, MAX_ADDRESS_COUNT)
+      .flatMap((caption) => findAddressField(page, caption)),
     ...findMissingField(page, 'birthDate'),
     ...findMissingField(page, 'idNumber'),
   ];

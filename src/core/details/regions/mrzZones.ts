@@ -4,7 +4,7 @@ import { findOverlappingSpans, getSpanText } from '../../text/spans';
 import { convertToPage, getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
 import type { PageLayout } from '../layout/pageLayout';
 import { getSpanBox, normalizeFrameBox, padTextBox } from '../layout/spanBoxes';
-import { findMrzLines, normalizeMrzLine } from '../mrz/findMrzLines';
+import type { MrzLine } from '../mrz/findMrzLines';
 import { findMrzFormat, type MrzFormat } from '../mrz/mrzFormats';
 import { splitWhere } from '../splitWhere';
 
@@ -17,12 +17,15 @@ interface Fragment {
 
 /** In line heights. */
 const MAX_ROW_GAP = 2.5;
-const MAX_CHARACTER_WIDTH_RATIO = 1.35;
+const MAX_MISREAD_ROW_GAP = 1;
+const MIN_ROW_OVERLAP = 0.4;
+/** Between the characters of one zone. */
+const MAX_SIZE_RATIO = 1.5;
 /** Assumed when the format is unknown. */
 const MAX_ROW_LENGTH = 44;
 /** In character widths. */
 const SIDE_MARGIN = 0.7;
-const MIN_ROW_OVERLAP = 0.5;
+const UNBROKEN_CAPITALS = /^[A-Z\d<>]{14}/;
 // A page of text that merely looks machine-readable is hidden line by line instead.
 const MAX_ZONE_COUNT = 8;
 
@@ -35,20 +38,21 @@ function convertToHalfTurn(box: Box, angle: number): { box: Box; angle: number }
   return angle > 135 ? { box: convertToPage(box, 180), angle: angle - 180 } : { box, angle };
 }
 
-function findFragments(layout: PageLayout): Fragment[] {
-  return findMrzLines(layout.text).map((span) => {
-    const [line] = findOverlappingSpans(layout.lines, span);
-    const text = normalizeMrzLine(getSpanText(layout.text, span));
-    return { text, ...convertToHalfTurn(getSpanBox(line, span), line.angle) };
-  });
+function locateFragment(layout: PageLayout, mrzLine: MrzLine): Fragment {
+  const [line] = findOverlappingSpans(layout.lines, mrzLine);
+  return { text: mrzLine.text, ...convertToHalfTurn(getSpanBox(line, mrzLine), line.angle) };
+}
+
+function isParallel(firstAngle: number, secondAngle: number): boolean {
+  return Math.abs(firstAngle - secondAngle) < 45;
 }
 
 function isSameZone(upper: Fragment, lower: Fragment): boolean {
   const widths = [upper, lower].map(getCharacterWidth);
   return (
-    Math.abs(upper.angle - lower.angle) < 45 &&
+    isParallel(upper.angle, lower.angle) &&
     -getVerticalOverlap(upper.box, lower.box) <= MAX_ROW_GAP * upper.box.h &&
-    Math.max(...widths) <= MAX_CHARACTER_WIDTH_RATIO * Math.min(...widths)
+    Math.max(...widths) <= MAX_SIZE_RATIO * Math.min(...widths)
   );
 }
 
@@ -74,28 +78,28 @@ function widenFragment({ box }: Fragment, characterWidth: number): Box {
   return padBox(box, missingWidth, 0);
 }
 
-/** Boxes of whatever was seen in the rows of `zone`: its tails are often read as other signs. */
-function findTailBoxes(layout: PageLayout, zone: Box, zoneAngle: number): Box[] {
-  return layout.lines
-    .map((line) => convertToHalfTurn(line.box, line.angle))
-    .filter(
-      ({ box, angle }) =>
-        Math.abs(angle - zoneAngle) < 45 &&
-        getHorizontalOverlap(box, zone) > 0 &&
-        getVerticalOverlap(box, zone) > MIN_ROW_OVERLAP * box.h,
-    )
-    .map(({ box }) => box);
+/** Whatever else was seen in `zone`, and unbroken rows of capitals next to it. */
+function findMisreadParts(layout: PageLayout, zone: Box, row: Fragment): Box[] {
+  return layout.lines.flatMap((line) => {
+    const { box, angle } = convertToHalfTurn(line.box, line.angle);
+    if (!isParallel(angle, row.angle) || getHorizontalOverlap(box, zone) <= 0) return [];
+    if (box.h > MAX_SIZE_RATIO * row.box.h) return [];
+    const isRow =
+      MAX_SIZE_RATIO * box.h >= row.box.h && UNBROKEN_CAPITALS.test(getSpanText(layout.text, line));
+    const minOverlap = isRow ? -MAX_MISREAD_ROW_GAP : MIN_ROW_OVERLAP;
+    return getVerticalOverlap(box, zone) > minOverlap * box.h ? [box] : [];
+  });
 }
 
 function createZone(layout: PageLayout, fragments: Fragment[]): Detail {
   const [longest] = [...fragments].sort((a, b) => b.text.length - a.text.length);
   const characterWidth = getCharacterWidth(longest);
-  const format = findMrzFormat(fragments.map(({ text }) => text));
+  const format = findMrzFormat(fragments);
   const expectedBoxes = format
     ? fragments.flatMap((fragment) => projectZone(fragment, format, characterWidth))
     : [widenFragment(longest, characterWidth)];
   const rows = uniteBoxes([...fragments.map(({ box }) => box), ...expectedBoxes]);
-  const zone = uniteBoxes([rows, ...findTailBoxes(layout, rows, longest.angle)]);
+  const zone = uniteBoxes([rows, ...findMisreadParts(layout, rows, longest)]);
   const paddedZone = padTextBox(padBox(zone, SIDE_MARGIN * characterWidth, 0), longest.box.h);
   return {
     category: 'idNumber',
@@ -105,10 +109,12 @@ function createZone(layout: PageLayout, fragments: Fragment[]): Detail {
 }
 
 /** One detail for each machine-readable zone, including the rows and tails that were not read. */
-export function findMrzZones(layout: PageLayout): Detail[] {
-  const fragments = findFragments(layout).sort(
-    (a, b) => Math.round(a.angle - b.angle) || getBoxCenter(a.box)[1] - getBoxCenter(b.box)[1],
-  );
+export function findMrzZones(layout: PageLayout, mrzLines: readonly MrzLine[]): Detail[] {
+  const fragments = mrzLines
+    .map((mrzLine) => locateFragment(layout, mrzLine))
+    .sort(
+      (a, b) => Math.round(a.angle - b.angle) || getBoxCenter(a.box)[1] - getBoxCenter(b.box)[1],
+    );
   return splitWhere(fragments, (upper, lower) => !isSameZone(upper, lower))
     .slice(0, MAX_ZONE_COUNT)
     .map((zoneFragments) => createZone(layout, zoneFragments));

@@ -1,5 +1,4 @@
 import type { CalendarDate, DateMatch } from '../../dates';
-import { readMrzValues } from '../mrz/readMrzValues';
 import type { AnalyzedText } from '../types';
 
 // No issue date is this much older than the latest date on the same document.
@@ -14,13 +13,19 @@ function getEarliestYear({ candidates }: DateMatch): number {
   return Math.min(...candidates.map(({ year }) => year));
 }
 
+/** "05.03.2016 - 05.03.2036" is a period of validity. */
+function startsPeriod({ text, dates }: AnalyzedText, date: DateMatch): boolean {
+  const next: DateMatch | undefined = dates[dates.indexOf(date) + 1];
+  return next !== undefined && /^ ?[-~至] ?$/.test(text.slice(date.end, next.start));
+}
+
 /** The earliest date of an identity document is the birth date, unless something explains it. */
 function inferBirthDates(analysis: AnalyzedText, isBirthDateKnown: boolean): DateMatch[] {
   const dates = [...analysis.dates].sort((a, b) => getEarliestYear(a) - getEarliestYear(b));
   if (!analysis.isIdentityDocument || dates.length === 0) return [];
   const [earliest] = dates;
   const year = getEarliestYear(earliest);
-  if (year > new Date().getFullYear()) return [];
+  if (year > new Date().getFullYear() || startsPeriod(analysis, earliest)) return [];
 
   const isFarEarlier = getEarliestYear(dates[dates.length - 1]) - year >= MIN_AGE_YEARS;
   const isUnlabeled = analysis.findDateLabels(earliest).length === 0;
@@ -34,9 +39,9 @@ function getDateKeys(dates: readonly DateMatch[]): string[] {
 
 /** The keys of the birth dates on any page of a scan. */
 export function collectBirthDateKeys(analyses: readonly AnalyzedText[]): Set<string> {
-  const statedKeys = analyses.flatMap(({ text, dates, findDateLabels }) => [
+  const statedKeys = analyses.flatMap(({ mrzValues, dates, findDateLabels }) => [
     ...getDateKeys(dates.filter((date) => findDateLabels(date).includes('birthDate'))),
-    ...[readMrzValues(text).birthDate].filter((key) => key !== undefined),
+    ...[mrzValues.birthDate].filter((key) => key !== undefined),
   ]);
   const inferredDates = analyses.flatMap((page) => inferBirthDates(page, statedKeys.length > 0));
   return new Set([...statedKeys, ...getDateKeys(inferredDates)]);

@@ -1,5 +1,4 @@
 import { getSpanText } from '../../text/spans';
-import { readMrzValues } from '../mrz/readMrzValues';
 import type { AnalyzedText, DetailSpan } from '../types';
 import { collectBirthDateKeys, getDateKey } from './birthDates';
 import { findKnownValues, indexKnownValues, type KnownValue } from './knownValues';
@@ -14,13 +13,16 @@ function listUnseparatedSpellings(dateKey: string): KnownValue[] {
     .map((text) => ({ category: 'birthDate', text }));
 }
 
-function listPageValues({ text }: AnalyzedText, spans: readonly DetailSpan[]): KnownValue[] {
+function listPageValues(
+  { text, mrzValues }: AnalyzedText,
+  spans: readonly DetailSpan[],
+): KnownValue[] {
   const spanValues = spans.flatMap((span) =>
     getSpanText(text, span)
       .split(/[\n,]/)
       .map((part) => ({ category: span.category, text: part })),
   );
-  return [...spanValues, { category: 'idNumber', text: readMrzValues(text).documentNumber ?? '' }];
+  return [...spanValues, { category: 'idNumber', text: mrzValues.documentNumber ?? '' }];
 }
 
 /** For each page, the appearances of the values that `pageSpans` holds for any page of the scan. */

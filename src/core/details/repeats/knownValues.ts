@@ -23,7 +23,7 @@ const MAX_KEY_LENGTH = 40;
 const MIN_EMBEDDED_KEY_LENGTH = 8;
 // Identity documents repeat the end of their number in a hologram or a perforation.
 const ENDING_LENGTH = 4;
-const ENDING_PATTERN = new RegExp(String.raw`(?<!\d)\d{${ENDING_LENGTH}}(?!\d)`, 'g');
+const ENDING_PATTERN = new RegExp(String.raw`(?<!\d)(?!19|20)\d{${ENDING_LENGTH}}(?!\d)`, 'g');
 
 export function indexKnownValues(values: readonly KnownValue[]): KnownValueIndex {
   const index: KnownValueIndex = {

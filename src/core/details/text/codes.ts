@@ -6,7 +6,7 @@ const DIGIT_GROUP = String.raw`(?:[A-Z]{1,12}|(?<![A-Za-z])[A-Za-z]{1,4})?\d[A-Z
 const LETTER_GROUP = '[A-Z]{1,3}';
 const SEPARATOR = '(?: ?[./-] ?| )';
 const PREFIX = `(?:(?<![A-Za-z])(?!N[OR]\\b)${LETTER_GROUP}[ ./-]){0,2}`;
-const NEXT_GROUP = `${SEPARATOR}(?:${LETTER_GROUP}${SEPARATOR})?${DIGIT_GROUP}`;
+const NEXT_GROUP = `${SEPARATOR}(?:[A-Za-z]?${LETTER_GROUP}${SEPARATOR})?${DIGIT_GROUP}`;
 const SUFFIX = String.raw`(?:[ -][A-Z](?![\w']| [a-z]))?`;
 
 export const CODE_PATTERN = new RegExp(

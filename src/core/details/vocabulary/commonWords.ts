@@ -1,18 +1,23 @@
 import type { Vocabulary } from './terms';
 
-/** Words that are never part of an address, whatever their case. */
+/** Words that end an address inside a sentence. */
 export const STOP_WORDS: Vocabulary = {
   en: `a, an, and, or, but, if, so, as, at, on, in, to, for, from, by, with, without, into, about,
     after, before, since, until, during, between, near, per, than, then, when, where, while, which,
     who, what, why, how, because, the, this, that, these, those, there, here, i, i'm, me, my, we,
     our, you, your, he, his, him, she, her, it, its, it's, they, their, them, is, are, was, were,
     be, been, has, have, had, will, would, can, could, should, must, did, does, not, now, last,
-    next, today, tomorrow, yesterday, tonight, please, thanks, thank, dear, regards, sincerely, any,
+    next, today, tomorrow, yesterday, tonight,  any,
     all, each, every, only, also, just, again, instead`,
   de: 'und, oder, ist, sind, wir, sie, ihr, ihre, für, mit, sehr, vom',
   fr: 'et, est, nous, vous, votre, pour, avec, depuis',
   es: 'es, para, con, por, desde',
-  honorifics: 'mr, mrs, ms, miss, herr, herrn, frau, mme, madame, monsieur, sra',
+};
+
+/** Words that end an address even on a line of their own. */
+export const SALUTATIONS: Vocabulary = {
+  en: 'mr, mrs, ms, miss, dear, hello, hi, please, thanks, thank, regards, sincerely, yours',
+  other: 'herr, herrn, frau, mme, madame, monsieur, sra',
 };
 
 /** Words that take a number without naming a street: "Chapter 12", "March 2021". */
@@ -22,10 +27,16 @@ export const NUMBERED_NOUNS: Vocabulary = {
   time: `am, pm, day, days, week, weeks, month, months, year, years, hours, minutes, monday, tuesday,
     wednesday, thursday, friday, saturday, sunday`,
   other: `platform, flight, channel, track, season, episode, round, grade, size, counter, register,
-    store, pump, windows, android, ios, iphone`,
+    store, pump, windows, office, android, ios, iphone`,
 };
 
-export const CURRENCIES: Vocabulary = {
-  codes: 'usd, eur, gbp, chf, cad, aud, nzd, jpy, cny, rmb, inr, sek, nok, dkk, pln, czk, huf, brl',
-  names: 'euro, euros, dollar, dollars, pounds, kr, zł, kč, tl, rm, rp, rs',
+/** Written before or after an amount. */
+export const CURRENCY_CODES: Vocabulary = {
+  iso: 'usd, eur, gbp, chf, cad, aud, nzd, jpy, cny, inr, sek, nok, dkk, pln, czk, huf, brl, mxn',
+};
+
+/** Written after an amount. */
+export const UNIT_NAMES: Vocabulary = {
+  currencies: 'euro, euros, dollar, dollars, pounds, kr, zł, kč, tl',
+  measures: 'kwh, kg, km, miles',
 };

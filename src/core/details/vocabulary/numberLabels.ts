@@ -7,7 +7,7 @@ export const ID_NUMBER_LABELS: Vocabulary = {
     licence, license, licence no, license no, licence number, license number, lic, lic no, DL, DLN,
     DD, permit no, permit number, visa no, visa number, control number, case number,
     registration number, social security no, social security number, ssn, social insurance number,
-    SIN, national insurance, ni no, ni number, NINO, nhs no, nhs number, medicare, pps no, PPSN,
+    SIN, national insurance, NI, ni number, NINO, nhs no, nhs number, medicare, pps no, PPSN,
     tax id, taxpayer id, tax file number, tax reference, TFN, TIN, ITIN, UTR, USCIS, NRIC, ic no,
     employee no, employee number, employee id, payroll no, payroll number, staff no, student no,
     student number, patient no, patient number, medical record, MRN, fiscal code, CAN`,
@@ -46,9 +46,9 @@ export const ID_NUMBER_LABELS: Vocabulary = {
 
 export const ACCOUNT_LABELS: Vocabulary = {
   en: `account, accounts, account no, account number, acct, acct no, acc no, A/C, ac no, iban,
-    sort code, routing, routing number, BSB, transit number, card, card no, card number, cc,
+    sort code, routing, routing number, BSB, ABA, transit number, card, card no, card number, cc,
     credit card, debit card, mastercard, amex, customer no, customer number, customer id,
-    customer reference, customer ref, client no, client number, client id, member no, member id,
+    customer reference, customer ref, client no, client number, client id, group no, member no, member id,
     member number, membership no, membership number, policy no, policy number, subscriber id,
     contract no, contract number, loan number, mortgage number, roll number, meter, meter no,
     meter number, mpan, mprn`,

@@ -30,12 +30,15 @@ export const LEADING_STREET_TYPES: Vocabulary = {
 export const AMBIGUOUS_STREET_TYPES: Vocabulary = {
   en: `drive, dr, way, place, pl, court, close, square, circle, cir, gardens, grove, hill, park, row,
     walk, trail, loop, alley, parade, quay, wharf, heights, ridge, rise, view, green, creek, pike,
-    crossing, circuit, esplanade, broadway, plaza, cottage, colony`,
-  other: 'via, largo, route, cours, ronda, ring, markt, gate, tee, tie',
+    crossing, circuit, esplanade, broadway, plaza, cottage, colony, house, mansions, wynd, brae,
+    meadow, meadows, chase, croft, estate, yard, path, cove, point, landing, manor, villas`,
+  other:
+    'via, largo, route, cours, ronda, ring, markt, gate, résidence, cité, lotissement, edificio, tee, tie',
 };
 
 /** Endings of street names that are written as one word: "Bahnhofstraße". */
 export const STREET_SUFFIXES: Vocabulary = {
+  en: 'street, road, avenue, boulevard, blvd',
   de: 'strasse, straße, strabe, strae, str, gasse, weg, allee, platz, damm, ufer, graben, steig, pfad',
   nl: 'straat, laan, plein, gracht, kade, singel, dijk, dreef, steeg',
   nordic: `gatan, gata, vägen, gränd, torget, veien, vegen, vei, bakken, stien, vej, gade, stræde,
@@ -52,13 +55,13 @@ export const UNIT_TYPES: Vocabulary = {
 /** Words that take a number inside an address, but also elsewhere. */
 export const AMBIGUOUS_UNIT_TYPES: Vocabulary = {
   en: 'unit, box, floor, fl, level, room, building, bldg, block, blk, lot, plot, sector, no',
-  other: 'nr, n°, étage, bp, kat, km, lok',
+  other: 'nr, n°, étage, bât, bp, kat, km, lok',
 };
 
 /** Lower-case words inside the names of streets and towns. */
 export const NAME_PARTICLES: Vocabulary = {
   en: 'of, upon',
-  romance: `de, du, des, la, le, les, sur, sous, en, del, los, las, el, y, do, da, dos, das, e, di,
+  romance: `bis, de, du, des, la, le, les, sur, sous, en, del, los, las, el, y, do, da, dos, das, e, di,
     dei, della, delle, degli, al`,
   germanic: 'am, im, der, den, dem, bei, ob, van, aan, op, ter',
   slavic: 'nad, pod, na, pri, u, v, z',
