@@ -10,3 +10,7 @@ export function listShares(reader: SqlReader, scanId: string): Promise<ShareReco
 export function insertShares(tx: Transaction, shares: ShareRecord[]): Promise<void> {
   return insertRows(tx, 'shares', shares);
 }
+
+export async function deleteShare(tx: Transaction, shareId: string): Promise<void> {
+  await tx.run('DELETE FROM shares WHERE id = ?', [shareId]);
+}

@@ -1,1 +1,10 @@
+export * from './composeSheet';
+export * from './dataUri';
+export * from './fileName';
+export * from './imageQuality';
+export * from './layoutSheets';
+export * from './paper';
+export * from './printHtml';
 export type * from './shareRecord';
+export * from './textLayer';
+export type * from './types';

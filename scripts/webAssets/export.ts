@@ -1,0 +1,14 @@
+import { build } from 'esbuild';
+import { ENGINES_DIRECTORY, PROJECT_ROOT } from './paths';
+
+export async function prepareExportAssets(outputDirectory = ENGINES_DIRECTORY): Promise<void> {
+  await build({
+    absWorkingDir: PROJECT_ROOT,
+    entryPoints: ['src/platform/sheetWorker/sheet.worker.ts'],
+    outdir: outputDirectory,
+    bundle: true,
+    minify: true,
+    format: 'esm',
+    target: 'es2022',
+  });
+}

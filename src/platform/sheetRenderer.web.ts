@@ -1,0 +1,14 @@
+import { createWorkerPool } from '@modules/recognition/src/web/workerPool';
+import type { SheetRenderer } from './sheetRenderer.types';
+
+export const SHEET_CONCURRENCY = 2;
+
+// CanvasKit takes 90 ms to blend a megapixel on the main thread, and cannot use system fonts.
+const workerPool = createWorkerPool<SheetRenderer>('sheet', SHEET_CONCURRENCY);
+
+export async function loadSheetRenderer(): Promise<SheetRenderer> {
+  return {
+    renderSheet: (...args) => workerPool.run((worker) => worker.renderSheet(...args)),
+    findMissingGlyphs: (...args) => workerPool.run((worker) => worker.findMissingGlyphs(...args)),
+  };
+}

@@ -1,0 +1,75 @@
+import { UserFacingError } from '@/core/errors';
+import { buildFileName, layoutSheets, type ExportPlan, type LayoutOptions } from '@/core/export';
+import type { OcrStatus } from '@/core/model';
+import type { TaskOptions } from '@/core/task';
+import { messages } from '@/i18n';
+import type { AppStorage } from '../storage';
+import { loadExportScan, type ExportScan, type PageSelection } from './loadExportScan';
+
+export interface ExportRequest
+  extends PageSelection, LayoutOptions, Omit<ExportPlan, 'name' | 'sheets'> {
+  scanIds: string[];
+  /** Empty without a watermark. */
+  purpose: string;
+  isSearchable: boolean;
+}
+
+export interface PreparedExport {
+  plan: ExportPlan;
+  scans: Pick<ExportScan, 'id' | 'version'>[];
+  /** Both count only pages on which recognition might find something to hide. */
+  pendingPageCount: number;
+  failedPageCount: number;
+}
+
+async function buildExportName(scans: ExportScan[], purpose: string): Promise<string> {
+  const [{ title, mode, version, uncheckedPages }] = scans;
+  const isSingleScan = scans.length === 1;
+  const fallbackTitle = isSingleScan
+    ? messages.common.modes[mode]
+    : messages.share.multipleScansFileName;
+  // The text under a box on an unrecognised page is unknown, so it could be any word of the title.
+  const isTitleCheckable = version === 'original' || uncheckedPages.length === 0;
+  const parts = { title: isSingleScan && isTitleCheckable ? title : '', purpose, fallbackTitle };
+  const hiddenTexts = scans.flatMap((scan) => scan.hiddenTexts);
+  if (hiddenTexts.length === 0) return buildFileName(parts);
+
+  const { removeHiddenText } = await import('@/core/export/removeHiddenText');
+  return buildFileName({
+    title: removeHiddenText(parts.title, hiddenTexts),
+    purpose: removeHiddenText(purpose, hiddenTexts),
+    fallbackTitle,
+  });
+}
+
+/** Reads the current pixels and words of the requested scans, and lays them out on sheets. */
+export async function prepareExport(
+  storage: AppStorage,
+  request: ExportRequest,
+  options: TaskOptions = {},
+): Promise<PreparedExport> {
+  const scans: ExportScan[] = [];
+  for (const scanId of request.scanIds) {
+    const scan = await loadExportScan(storage, scanId, request, options);
+    if (scan) scans.push(scan);
+  }
+  if (scans.length === 0) throw new UserFacingError(messages.share.errors.noPages);
+
+  const { format, watermark, shareMark, maxByteCount, password, isSearchable } = request;
+  const name = await buildExportName(scans, request.purpose);
+  const sheets = layoutSheets(
+    scans.map(({ mode, pages }) => ({
+      mode,
+      pages: isSearchable ? pages : pages.map((page) => ({ ...page, textBlocks: [] })),
+    })),
+    request,
+  );
+  const countUncheckedPages = (status: OcrStatus) =>
+    scans.flatMap((scan) => scan.uncheckedPages).filter((page) => page.ocrStatus === status).length;
+  return {
+    plan: { name, sheets, format, watermark, shareMark, maxByteCount, password },
+    scans: scans.map(({ id, version }) => ({ id, version })),
+    pendingPageCount: countUncheckedPages('pending'),
+    failedPageCount: countUncheckedPages('failed'),
+  };
+}
