@@ -1,10 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { AppText, ListRow, QueryView, SectionLabel } from '@/components/ui';
+import { AppText, IconButton, ListRow, QueryView, SectionLabel } from '@/components/ui';
 import type { ShareRecord } from '@/core/export';
 import { listShares } from '@/db/shares';
+import { useStorageMutation } from '@/hooks/useStorageMutation';
 import { useStorageQuery } from '@/hooks/useStorageQuery';
 import { messages } from '@/i18n';
 import { formatDateTime } from '@/i18n/format';
+import { removeShareRecords } from '@/services/export/shareRecords';
+import { requestConfirmation } from '@/store/confirmationStore';
 
 interface ShareHistoryProps {
   scanId: string;
@@ -26,6 +29,35 @@ function describeShare({ sharedAt, version, method, recipient, reference }: Shar
   return lines.filter(Boolean).join('\n');
 }
 
+function ShareRow({ share }: { share: ShareRecord }) {
+  const removal = useStorageMutation(removeShareRecords);
+  const title = share.purpose ? history.purpose(share.purpose) : history.noWatermark;
+  const isRedacted = share.version === 'redacted';
+
+  async function handleRemove() {
+    if (await requestConfirmation({ ...history.removePrompt, destructive: true })) {
+      removal.mutate([share]);
+    }
+  }
+
+  return (
+    <ListRow
+      icon={isRedacted ? 'eye-off-outline' : 'eye-outline'}
+      tone={isRedacted ? 'success' : 'warning'}
+      title={title}
+      description={describeShare(share)}
+      trailing={
+        <IconButton
+          icon="close"
+          variant="subtle"
+          label={history.remove(title)}
+          onPress={handleRemove}
+        />
+      }
+    />
+  );
+}
+
 export function ShareHistory({ scanId }: ShareHistoryProps) {
   const query = useStorageQuery(['shares', scanId], ({ database }) => listShares(database, scanId));
   return (
@@ -38,15 +70,7 @@ export function ShareHistory({ scanId }: ShareHistoryProps) {
               {history.empty}
             </AppText>
           ) : (
-            shares.map((share) => (
-              <ListRow
-                key={share.id}
-                icon={share.version === 'redacted' ? 'eye-off-outline' : 'eye-outline'}
-                tone={share.version === 'redacted' ? 'success' : 'warning'}
-                title={share.purpose ? history.purpose(share.purpose) : history.noWatermark}
-                description={describeShare(share)}
-              />
-            ))
+            shares.map((share) => <ShareRow key={share.id} share={share} />)
           )
         }
       </QueryView>

@@ -12,6 +12,7 @@ interface PageThumbnailProps extends PropsWithChildren {
   path: string;
   index: number;
   side?: PageSide;
+  role?: 'radio' | 'checkbox';
   selected: boolean;
   onPress: () => void;
 }
@@ -23,6 +24,7 @@ export function PageThumbnail({
   path,
   index,
   side = 'none',
+  role = 'radio',
   selected,
   onPress,
   children,
@@ -32,7 +34,7 @@ export function PageThumbnail({
   const borderColor = selected ? palette.brandText : palette.border;
   return (
     <Touchable
-      role="radio"
+      role={role}
       aria-checked={selected}
       aria-label={label}
       onPress={onPress}

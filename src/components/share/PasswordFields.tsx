@@ -1,0 +1,49 @@
+import { useState } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
+import { TextInput } from 'react-native-paper';
+import { FormTextField, SwitchRow } from '@/components/ui';
+import { messages } from '@/i18n';
+import type { ShareFormValues } from '@/services/export/shareRequest';
+
+const { password } = messages.share.options;
+
+export function PasswordFields() {
+  const { control } = useFormContext<ShareFormValues>();
+  const { value: hasPassword, onChange } = useController({
+    control,
+    name: 'hasPassword',
+    rules: { deps: 'password' },
+  }).field;
+  const [isVisible, setVisible] = useState(false);
+  return (
+    <>
+      <SwitchRow
+        icon="lock-closed-outline"
+        title={password.title}
+        value={hasPassword}
+        onChange={onChange}
+      />
+      {hasPassword && (
+        <FormTextField
+          control={control}
+          name="password"
+          label={password.label}
+          helpText={password.help}
+          secureTextEntry={!isVisible}
+          autoFocus
+          autoCapitalize="none"
+          autoComplete="off"
+          autoCorrect={false}
+          returnKeyType="done"
+          right={
+            <TextInput.Icon
+              icon={isVisible ? 'eye-off-outline' : 'eye-outline'}
+              accessibilityLabel={isVisible ? password.hide : password.show}
+              onPress={() => setVisible(!isVisible)}
+            />
+          }
+        />
+      )}
+    </>
+  );
+}
