@@ -6,16 +6,15 @@ import type { Transaction } from '@/db/database';
 import { deleteHiddenWord, insertHiddenWord, listHiddenWords } from '@/db/hiddenWords';
 import { messages } from '@/i18n';
 import { commitRows, type AppStorage } from './storage';
+import { createRequiredTextSchema } from './textSchemas';
 
 const MAX_WORD_LENGTH = 60;
 
 export const hiddenWordSchema = z.object({
-  text: z
-    .string()
-    .trim()
-    .min(1, messages.redact.hiddenWords.required)
-    .max(MAX_WORD_LENGTH, messages.common.maxLength(MAX_WORD_LENGTH))
-    .regex(/[\p{L}\p{N}]/u, messages.redact.hiddenWords.needsLetter),
+  text: createRequiredTextSchema(MAX_WORD_LENGTH, messages.redact.hiddenWords.required).regex(
+    /[\p{L}\p{N}]/u,
+    messages.redact.hiddenWords.needsLetter,
+  ),
   caseSensitive: z.boolean(),
 });
 
@@ -34,9 +33,15 @@ function isSameWord(a: HiddenWordValues, b: HiddenWordValues): boolean {
   return a.caseSensitive ? a.text === b.text : a.text.toLowerCase() === b.text.toLowerCase();
 }
 
+export function canAddHiddenWord(values: HiddenWordValues, words: readonly HiddenWord[]): boolean {
+  return (
+    hiddenWordSchema.safeParse(values).success && !words.some((word) => isSameWord(word, values))
+  );
+}
+
 async function insertUniqueWord(tx: Transaction, values: HiddenWordValues): Promise<void> {
   const word = { id: randomUUID(), ...hiddenWordSchema.parse(values) };
-  if ((await listHiddenWords(tx)).some((other) => isSameWord(other, word))) {
+  if (!canAddHiddenWord(word, await listHiddenWords(tx))) {
     throw new UserFacingError(messages.redact.hiddenWords.duplicate);
   }
   await insertHiddenWord(tx, word);

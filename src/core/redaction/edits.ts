@@ -1,5 +1,12 @@
 import type { Box } from '../geometry';
-import type { Detection, DetectionCategory, RedactionStyle } from '../model';
+import {
+  DETECTION_CATEGORIES,
+  type Detection,
+  type DetectionCategory,
+  type Page,
+  type RedactionStyle,
+} from '../model';
+import { listDuplicates } from './tapTargets';
 
 type DetectionChanges = Partial<Pick<Detection, 'hidden' | 'dismissed' | 'box' | 'pageCorners'>>;
 
@@ -29,12 +36,14 @@ function changeDetections(
   return { ...edits, changesById };
 }
 
-export function setDetectionsHidden(
+/** Hides or shows `detection`, together with its duplicates among `pageDetections`. */
+export function toggleDetection(
   edits: RedactionEdits,
-  detections: readonly Detection[],
-  hidden: boolean,
+  detection: Detection,
+  pageDetections: readonly Detection[],
 ): RedactionEdits {
-  return changeDetections(edits, detections, { hidden });
+  const targets = listDuplicates(detection, pageDetections);
+  return changeDetections(edits, targets, { hidden: !detection.hidden });
 }
 
 /** Hides or shows those of a scan's `detections` that are in `categories`. */
@@ -47,12 +56,29 @@ export function setCategoriesHidden(
   const targets = detections.filter(({ category }) => categories.includes(category));
   const others = edits.hiddenCategories.filter((category) => !categories.includes(category));
   return {
-    ...setDetectionsHidden(edits, targets, hidden),
+    ...changeDetections(edits, targets, { hidden }),
     hiddenCategories: hidden ? [...others, ...categories] : others,
   };
 }
 
-export function addDetection(edits: RedactionEdits, detection: Detection): RedactionEdits {
+export function isHidingAllCategories({ hiddenCategories }: RedactionEdits): boolean {
+  return DETECTION_CATEGORIES.every((category) => hiddenCategories.includes(category));
+}
+
+/** Adds a hidden box that the user drew, or put on a word, on `page`. */
+export function addDetection(
+  edits: RedactionEdits,
+  page: Pick<Page, 'id' | 'corners'>,
+  fields: Pick<Detection, 'id' | 'box' | 'matchedText'>,
+): RedactionEdits {
+  const detection: Detection = {
+    ...fields,
+    pageId: page.id,
+    pageCorners: page.corners,
+    category: 'manual',
+    hidden: true,
+    dismissed: false,
+  };
   return { ...edits, addedDetections: [...edits.addedDetections, detection] };
 }
 

@@ -1,12 +1,9 @@
 export { applyRedaction, type RedactionRequest } from './applyRedaction';
 export { loadScanRedaction } from './loadScanRedaction';
-export {
-  listVisibleTextBlocks,
-  prepareRedactedPages,
-  type RedactedPage,
-} from './prepareRedactedPages';
+export { prepareRedactedPages, type RedactedPage } from './prepareRedactedPages';
 export type { RedactionPage, ScanRedaction } from './readScanRedaction';
-export { getCurrentRedactedPath, getSourceSignature } from './redactedFiles';
+export { getCurrentRedactedPath, getPageHiddenBoxes, getSourceSignature } from './redactedFiles';
+export { getPagesText } from './redactedText';
 export {
   getRedactionStatus,
   summarizeRedaction,

@@ -1,18 +1,15 @@
 import type { Page, TextBlock } from '@/core/model';
-import { getVisibleTextBlocks } from '@/core/redaction';
 import type { TaskOptions } from '@/core/task';
-import type { SqlReader } from '@/db/database';
-import { listTextBlocks } from '@/db/recognition';
 import { commitRows, withNewImages, type AppStorage } from '../storage';
 import { requireScanRedaction } from './loadScanRedaction';
 import type { RedactionPage } from './readScanRedaction';
 import {
   getCurrentRedactedPath,
-  getPageHiddenBoxes,
   queueRedactionTask,
   renderOutdatedFiles,
   storeRenderedFiles,
 } from './redactedFiles';
+import { listVisibleTextBlocks } from './redactedText';
 
 /** A page with nothing but its redacted pixels and its visible words. */
 export interface RedactedPage extends Pick<Page, 'id' | 'width' | 'height' | 'side'> {
@@ -23,15 +20,6 @@ export interface RedactedPage extends Pick<Page, 'id' | 'width' | 'height' | 'si
 interface PrepareOptions extends TaskOptions {
   /** Limits the work and the result to these pages. */
   pageIds?: readonly string[];
-}
-
-export async function listVisibleTextBlocks(
-  reader: SqlReader,
-  page: RedactionPage,
-): Promise<TextBlock[]> {
-  // Text recognised after `page` was read may hold details that its detections do not cover.
-  if (page.ocrStatus !== 'done') return [];
-  return getVisibleTextBlocks(await listTextBlocks(reader, page.id), getPageHiddenBoxes(page));
 }
 
 /** Repeats until the files are current, because recognition can add a box during a render. */
