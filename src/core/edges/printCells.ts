@@ -1,0 +1,57 @@
+import type { Point } from '../geometry';
+import { clamp } from '../math';
+import { getLuma } from './pixels';
+import type { RgbaImage } from './types';
+
+export const CELL_SIZE = 8;
+/** The gradient of print in its weakest direction: a fraction of the ground, plus noise in gray levels. */
+const MIN_RELATIVE_GRADIENT = 0.025;
+const GRADIENT_NOISE = 1;
+
+export interface Cell {
+  center: Point;
+  /** The lightest luma in the cell: the paper, where it holds dark print. */
+  groundLuma: number;
+  hasPrint: boolean;
+}
+
+/**
+ * Tests the cell around `center` for detail in every direction (the smaller eigenvalue of the
+ * structure tensor). Print has that; straight edges, shadows and wood grain do not.
+ */
+export function measureCell({ width, height, data }: RgbaImage, center: Point): Cell {
+  const left = clamp(Math.round(center[0] - CELL_SIZE / 2), 0, width - CELL_SIZE);
+  const top = clamp(Math.round(center[1] - CELL_SIZE / 2), 0, height - CELL_SIZE);
+  let groundLuma = 0;
+  let xx = 0;
+  let yy = 0;
+  let xy = 0;
+  for (let y = top; y < top + CELL_SIZE; y += 2) {
+    for (let x = left; x < left + CELL_SIZE; x += 2) {
+      const index = y * width + x;
+      const topLeft = getLuma(data, index);
+      const topRight = getLuma(data, index + 1);
+      const bottomLeft = getLuma(data, index + width);
+      const bottomRight = getLuma(data, index + width + 1);
+      const dx = (topRight + bottomRight - topLeft - bottomLeft) / 2;
+      const dy = (bottomLeft + bottomRight - topLeft - topRight) / 2;
+      xx += dx * dx;
+      yy += dy * dy;
+      xy += dx * dy;
+      groundLuma = Math.max(groundLuma, topLeft, topRight, bottomLeft, bottomRight);
+    }
+  }
+  const smallerEigenvalue = ((xx + yy) / 2 - Math.hypot((xx - yy) / 2, xy)) / (CELL_SIZE / 2) ** 2;
+  const hasPrint = smallerEigenvalue > (MIN_RELATIVE_GRADIENT * groundLuma + GRADIENT_NOISE) ** 2;
+  return { center, groundLuma, hasPrint };
+}
+
+export function measureCellGrid(image: RgbaImage): Cell[] {
+  const cells: Cell[] = [];
+  for (let y = CELL_SIZE / 2; y <= image.height - CELL_SIZE / 2; y += CELL_SIZE) {
+    for (let x = CELL_SIZE / 2; x <= image.width - CELL_SIZE / 2; x += CELL_SIZE) {
+      cells.push(measureCell(image, [x, y]));
+    }
+  }
+  return cells;
+}
