@@ -1,21 +1,19 @@
+import { useMutation } from '@tanstack/react-query';
 import { PAGE_LIMITS, type Draft } from '@/core/capture';
 import { pickDraftPhotos } from '@/services/drafts';
 import { enqueuePhotos } from '@/store/photoQueueStore';
 import { showErrorToast } from '@/store/toastStore';
 import { useDraftPageCount } from './useDraftPageCount';
 
-/** Returns a function that opens the photo picker and resolves with the number of queued photos. */
+/** Opens the photo picker and queues the chosen photos. The mutation's result is their count. */
 export function useImportPhotos(draft: Draft) {
   const remainingCount = PAGE_LIMITS[draft.mode] - useDraftPageCount(draft);
-
-  return async function importPhotos(replacedPageId?: string): Promise<number> {
-    try {
+  return useMutation({
+    async mutationFn({ replacedPageId }: { replacedPageId?: string }) {
       const sources = await pickDraftPhotos(draft.mode, replacedPageId ? 1 : remainingCount);
       enqueuePhotos(draft.id, sources, replacedPageId);
       return sources.length;
-    } catch (error) {
-      showErrorToast(error);
-      return 0;
-    }
-  };
+    },
+    onError: showErrorToast,
+  });
 }

@@ -89,8 +89,9 @@ export function enqueuePhotos(
 ): void {
   const photos = sources.map((source) => ({
     draftId,
-    pageId: replacedPageId ?? randomUUID(),
+    pageId: randomUUID(),
     source,
+    replacedPageId,
   }));
   updateQueue(draftId, { photos: [...getPhotoQueue(draftId).photos, ...photos] });
   void processPhotoQueue(draftId);

@@ -32,7 +32,7 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
   const [photoRequest, setPhotoRequest] = useState<{ replacedPageId?: string } | null>(null);
   const save = useSaveDraft(draft, isBackSideSkipped);
   const { rotate, move, remove } = useDraftPageActions();
-  const importPhotos = useImportPhotos(draft);
+  const photoImport = useImportPhotos(draft);
   const pageCount = useDraftPageCount(draft);
   const isImporting = usePhotoQueue(draft.id).controller !== null;
 
@@ -53,7 +53,7 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
     // The first added page becomes the selected one when it arrives.
     if (!replacedPageId) setRequestedIndex(draft.pages.length);
     if (source === 'photos') {
-      void importPhotos(replacedPageId);
+      photoImport.mutate({ replacedPageId });
     } else {
       const params = { draftId: draft.id, replacedPageId, from: 'review' };
       router.navigate({ pathname: '/capture', params });

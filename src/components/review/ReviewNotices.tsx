@@ -3,7 +3,8 @@ import { Notice } from '@/components/ui';
 import type { QualityIssue } from '@/core/photos';
 import { messages } from '@/i18n';
 import { contentColumn } from '@/theme';
-import { PhotoQueueNotices } from './PhotoQueueNotices';
+import { PhotoQueueErrors } from './PhotoQueueErrors';
+import { PhotoQueueProgress } from './PhotoQueueProgress';
 
 interface ReviewNoticesProps {
   draftId: string;
@@ -23,7 +24,8 @@ export function ReviewNotices({
   const text = messages.review;
   return (
     <ScrollView style={styles.list} contentContainerStyle={styles.content}>
-      <PhotoQueueNotices draftId={draftId} />
+      <PhotoQueueProgress draftId={draftId} />
+      <PhotoQueueErrors draftId={draftId} />
       {qualityIssues.length > 0 && (
         <Notice
           tone="warning"

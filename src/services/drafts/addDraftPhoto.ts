@@ -1,4 +1,4 @@
-import { PAGE_LIMITS } from '@/core/capture';
+import { PAGE_LIMITS, type Draft } from '@/core/capture';
 import { throwIfAborted, UserFacingError } from '@/core/errors';
 import type { TaskOptions } from '@/core/task';
 import { deleteDraftPage, insertDraftPages } from '@/db/drafts';
@@ -10,19 +10,29 @@ import { writeRenderedPage } from './pageImage';
 
 export interface DraftPhoto {
   draftId: string;
-  /** The id of the page to retake, or a new id to append a page. */
+  /** The new page's id. A retake gets a new one too, because boxes belong to the old photo. */
   pageId: string;
   source: PhotoSource;
+  /** The page that this photo retakes. Without it, the new page is appended. */
+  replacedPageId?: string;
+}
+
+/** A new page looks like the page that it replaces or follows. */
+function getInheritedAppearance({ pages }: Draft, replacedPageId?: string) {
+  const page = pages.find(({ id }) => id === replacedPageId) ?? pages.at(-1);
+  return page && { filter: page.filter, shadowRemoved: page.shadowRemoved };
 }
 
 /** Makes a page from a photo and stores it in the draft. */
 export async function addDraftPhoto(
   storage: AppStorage,
-  { draftId, pageId, source }: DraftPhoto,
+  { draftId, pageId, source, replacedPageId }: DraftPhoto,
   { signal }: TaskOptions = {},
 ): Promise<void> {
-  const { mode } = await requireDraft(storage.database, draftId);
-  const photo = await importPhoto(source, { mode, detectEdges: true });
+  const draft = await requireDraft(storage.database, draftId);
+  const { mode } = draft;
+  const appearance = getInheritedAppearance(draft, replacedPageId);
+  const photo = await importPhoto(source, { mode, detectEdges: true, appearance });
 
   await withNewImages(storage, async (writeImage) => {
     const [originalPath, renderedFiles] = await Promise.all([
@@ -31,7 +41,7 @@ export async function addDraftPhoto(
     ]);
     throwIfAborted(signal);
     await commitDraftChange(storage, draftId, async (tx, { pages }) => {
-      const replacedPage = pages.find((page) => page.id === pageId);
+      const replacedPage = pages.find((page) => page.id === replacedPageId);
       if (replacedPage) {
         await deleteDraftPage(tx, replacedPage.id);
       } else if (pages.length >= PAGE_LIMITS[mode]) {

@@ -9,6 +9,7 @@ import { insertScan, updateScan } from '@/db/scans';
 import { refreshSearchIndex } from '@/db/search';
 import { messages } from '@/i18n';
 import { replacePageImage } from '../recognition/replacePageImage';
+import { updateScanFields } from '../scanFields';
 import { commitRows, type AppStorage } from '../storage';
 import { requireDraft } from './lifecycle';
 import { getPageImage } from './pageImage';
@@ -62,6 +63,7 @@ async function updateSavedScan(tx: Transaction, { mode, pages }: Draft, scanId: 
     }
   }
   await updateScan(tx, scanId, { pageCount: pages.length });
+  await updateScanFields(tx, scanId);
 }
 
 /** Turns the draft into a scan and returns its id. The files exist already, so only rows are written. */

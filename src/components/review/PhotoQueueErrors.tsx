@@ -1,4 +1,4 @@
-import { Button, Notice, ProgressIndicator } from '@/components/ui';
+import { Button, Notice } from '@/components/ui';
 import { messages } from '@/i18n';
 import {
   cancelPhotoQueue,
@@ -7,13 +7,13 @@ import {
   usePhotoQueue,
 } from '@/store/photoQueueStore';
 
-interface PhotoQueueNoticesProps {
+interface PhotoQueueErrorsProps {
   draftId: string;
 }
 
-export function PhotoQueueNotices({ draftId }: PhotoQueueNoticesProps) {
-  const { photos, completedCount, rejections, isStorageFull } = usePhotoQueue(draftId);
-  const progress = { completed: completedCount, total: completedCount + photos.length };
+/** Reports photos that are waiting for free storage, and files that could not be used. */
+export function PhotoQueueErrors({ draftId }: PhotoQueueErrorsProps) {
+  const { photos, rejections, isStorageFull } = usePhotoQueue(draftId);
   const text = messages.review.queue;
   return (
     <>
@@ -28,14 +28,6 @@ export function PhotoQueueNotices({ draftId }: PhotoQueueNoticesProps) {
             variant="neutral"
             onPress={() => cancelPhotoQueue(draftId)}
           />
-        </Notice>
-      )}
-      {!isStorageFull && photos.length > 0 && (
-        <Notice
-          message={text.progress(progress)}
-          action={{ label: messages.common.cancel, onPress: () => cancelPhotoQueue(draftId) }}
-        >
-          <ProgressIndicator label={text.progress(progress)} progress={progress} />
         </Notice>
       )}
       {rejections.length > 0 && (

@@ -1,0 +1,5 @@
+import { createPreferenceStore } from './createPreferenceStore';
+
+export const useCapturePreferencesStore = createPreferenceStore('capture', {
+  isAutoCaptureOn: true,
+});
