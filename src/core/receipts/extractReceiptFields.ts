@@ -1,14 +1,20 @@
-import { findDates } from '../dates';
+import { normalizeSigns } from '../details/text/characters';
 import type { PageRecognition, ReceiptFields } from '../model';
 import { getPageText } from '../recognition';
-import { getSpanText } from '../text/spans';
+import { findIssueDate } from './findIssueDate';
+import { findMerchant } from './findMerchant';
+import { findTotal } from './findTotal';
 
 export function extractReceiptFields(pages: readonly PageRecognition[]): ReceiptFields {
-  const text = pages.map((page) => getPageText(page.textBlocks)).join('\n');
-  const [date] = findDates(text);
+  const blocksByPage = pages.map(({ textBlocks }) =>
+    textBlocks
+      .filter((block) => block.text !== '')
+      .map((block) => ({ ...block, text: normalizeSigns(block.text) })),
+  );
+  const lines = blocksByPage.flatMap((blocks) => getPageText(blocks).split('\n'));
   return {
-    merchant: text.split('\n')[0],
-    date: date ? getSpanText(text, date) : '',
-    total: /\btotal\D{0,40}(\d{1,9}[.,]\d\d)/i.exec(text)?.[1] ?? '',
+    merchant: findMerchant(blocksByPage[0] ?? []),
+    date: findIssueDate(lines)?.text ?? '',
+    total: findTotal(lines),
   };
 }

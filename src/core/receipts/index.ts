@@ -1,1 +1,2 @@
 export { extractReceiptFields } from './extractReceiptFields';
+export { findIssueDate, type PrintedDate } from './findIssueDate';

@@ -1,0 +1,2 @@
+export * from './lineTraits';
+export { repairMisreadings } from './repairMisreadings';
