@@ -11,6 +11,10 @@ const ORDER_CLAUSES = {
 export type ScanOrder = keyof typeof ORDER_CLAUSES;
 export const SCAN_ORDERS = Object.keys(ORDER_CLAUSES) as ScanOrder[];
 
+/** An expression on a row of `scans`: the thumbnail of its first page. */
+export const THUMBNAIL_PATH_SQL =
+  '(SELECT thumbnailPath FROM pages WHERE scanId = scans.id ORDER BY "index")';
+
 export interface ScanFilter {
   /** From `parseSearchTerms`. */
   terms?: readonly string[];
@@ -25,13 +29,16 @@ export interface ScanSummary extends Omit<Scan, 'tags' | 'updatedAt'> {
   searchableTexts: string[];
 }
 
-function buildWhereClause({ terms = [], mode, folderId }: ScanFilter) {
+/** The FROM, WHERE and ORDER BY clauses. `instr` takes each term literally, unlike LIKE. */
+function buildFilterClauses({ terms = [], mode, folderId, order = 'newest' }: ScanFilter) {
   const conditions: [sql: string, param: SqlValue][] = [];
   if (mode) conditions.push(['mode = ?', mode]);
   if (folderId) conditions.push(['folderId = ?', folderId]);
   for (const term of terms) conditions.push(['instr(foldedText, ?)', term]);
   return {
-    sql: conditions.map(([sql]) => sql).join(' AND ') || 'TRUE',
+    sql: `FROM scans LEFT JOIN search_index ON search_index.scanId = scans.id
+      WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'TRUE'}
+      ORDER BY ${ORDER_CLAUSES[order]}`,
     params: conditions.map(([, param]) => param),
   };
 }
@@ -41,16 +48,19 @@ export async function listScanSummaries(
   filter: ScanFilter,
   { limit, offset = 0 }: { limit: number; offset?: number },
 ): Promise<ScanSummary[]> {
-  const where = buildWhereClause(filter);
+  const { sql, params } = buildFilterClauses(filter);
   const rows = await reader.getAll<Omit<ScanSummary, 'searchableTexts'> & { texts: string }>(
     `SELECT id, mode, title, folderId, createdAt, pageCount,
-       (SELECT thumbnailPath FROM pages WHERE scanId = scans.id ORDER BY "index") AS thumbnailPath,
+       ${THUMBNAIL_PATH_SQL} AS thumbnailPath,
        ${filter.terms?.length ? SEARCHABLE_TEXTS_SQL : "'[]'"} AS texts
-     FROM scans LEFT JOIN search_index ON search_index.scanId = scans.id
-     WHERE ${where.sql}
-     ORDER BY ${ORDER_CLAUSES[filter.order ?? 'newest']}
-     LIMIT ? OFFSET ?`,
-    [...where.params, limit, offset],
+     ${sql} LIMIT ? OFFSET ?`,
+    [...params, limit, offset],
   );
   return rows.map(({ texts, ...row }) => ({ ...row, searchableTexts: JSON.parse(texts) }));
+}
+
+export async function listScanIds(reader: SqlReader, filter: ScanFilter): Promise<string[]> {
+  const { sql, params } = buildFilterClauses(filter);
+  const rows = await reader.getAll<{ id: string }>(`SELECT id ${sql}`, params);
+  return rows.map((row) => row.id);
 }

@@ -16,10 +16,10 @@ export const library = {
   } satisfies Record<ScanMode, string>,
   sortBy: 'Sort by',
   orders: {
-    newest: 'Newest first',
-    oldest: 'Oldest first',
-    titleAscending: 'Title, A to Z',
-    titleDescending: 'Title, Z to A',
+    newest: 'Newest',
+    oldest: 'Oldest',
+    titleAscending: 'A to Z',
+    titleDescending: 'Z to A',
   },
   showLayout: { list: 'Show as list', grid: 'Show as grid' },
   empty: {
@@ -37,6 +37,7 @@ export const library = {
   shareAsOnePdf: 'Share as one PDF',
   moreActions: (name: string) => `More actions for ${name}`,
   select: 'Select',
+  selectAll: 'Select all',
   selectedCount: (count: number) => `${formatNumber(count)} selected`,
   cancelSelection: 'Cancel selection',
   rename: 'Rename',

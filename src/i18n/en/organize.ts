@@ -1,1 +1,64 @@
-export const organize = {};
+import type { FolderTopic, ScanKind } from '@/core/organize';
+import { formatCount } from '../format';
+import { common } from './common';
+
+export const organize = {
+  title: 'Smart Organize',
+  running: 'Reading your scans',
+  nothingToFile: 'There is nothing to file.',
+  stillReading: 'Your unfiled scans are still being read. Try again in a moment.',
+  suggestionCount: (count: number) => formatCount(count, 'suggestion', 'suggestions'),
+  remainingRuns: (count: number) => `${formatCount(count, 'free run', 'free runs')} left today`,
+  pendingScans: (count: number) => `Not included: ${common.scanCount(count)} still being read.`,
+  keepTitle: (title: string) => `Keep the title “${title}”`,
+  newFolder: 'New',
+  accept: 'Accept',
+  reject: 'Reject',
+  acceptAll: 'Accept all',
+  filing: 'Filing your scans',
+  leave: {
+    title: 'Discard the remaining suggestions?',
+    message: 'This was today’s last free run. The scans stay unfiled.',
+  },
+  finished: {
+    title: 'All done',
+    message: (count: number) =>
+      count === 0 ? 'No scans were changed.' : `${common.scanCount(count)} filed.`,
+    action: 'Back to Library',
+  },
+  kinds: {
+    ...common.modes,
+    invoice: 'Invoice',
+    bill: 'Bill',
+    payslip: 'Payslip',
+    statement: 'Statement',
+    lease: 'Lease',
+    medical: 'Medical',
+    tax: 'Tax',
+    insurance: 'Insurance',
+    contract: 'Contract',
+    certificate: 'Certificate',
+    ticket: 'Ticket',
+    letter: 'Letter',
+    passport: 'Passport',
+    drivingLicense: 'Driving licence',
+    residencePermit: 'Residence permit',
+    identityCard: 'Identity card',
+  } satisfies Record<ScanKind, string>,
+  folderNames: {
+    documents: 'Documents',
+    identity: 'Identity',
+    receipts: 'Receipts',
+    cards: 'Business cards',
+    invoices: 'Invoices',
+    payslips: 'Payslips',
+    bank: 'Bank',
+    housing: 'Housing',
+    medical: 'Medical',
+    tax: 'Tax',
+    insurance: 'Insurance',
+    contracts: 'Contracts',
+    certificates: 'Certificates',
+    travel: 'Travel',
+  } satisfies Record<FolderTopic, string>,
+};

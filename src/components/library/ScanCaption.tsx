@@ -1,0 +1,32 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '@/components/ui';
+import { findSnippet } from '@/core/search';
+import type { ScanSummary } from '@/db/library';
+import { messages } from '@/i18n';
+import { formatDate } from '@/i18n/format';
+import { HighlightedText } from './HighlightedText';
+
+interface ScanCaptionProps {
+  scan: ScanSummary;
+  terms?: readonly string[];
+}
+
+export function ScanCaption({ scan, terms = [] }: ScanCaptionProps) {
+  const snippet = useMemo(() => findSnippet(scan.searchableTexts, terms), [scan, terms]);
+  return (
+    <View style={styles.caption}>
+      <HighlightedText variant="titleSmall" numberOfLines={2} text={scan.title} terms={terms} />
+      <AppText variant="bodySmall" color="secondaryText">
+        {`${formatDate(scan.createdAt)} · ${messages.common.pageCount(scan.pageCount)}`}
+      </AppText>
+      {snippet !== null && (
+        <HighlightedText variant="bodySmall" numberOfLines={2} text={snippet} terms={terms} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { flexShrink: 1, gap: 2 },
+});

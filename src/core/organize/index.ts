@@ -1,0 +1,2 @@
+export { suggestFiling } from './suggestFiling';
+export type { Filing, FolderTopic, OrganizeContext, ScanContent, ScanKind } from './types';
