@@ -1,6 +1,7 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ExportPlan, RenderedSheet } from '@/core/export';
+import { clamp } from '@/core/math';
 import { createExport } from '@/services/export/createExport';
 import { prepareExport, type ExportRequest } from '@/services/export/prepareExport';
 import type { FinishedExport } from '@/services/export/shareScans';
@@ -60,7 +61,7 @@ export function useExportPreview(request: ExportRequest, options: PreviewOptions
   });
   const { data: plan, dataUpdatedAt: planTime } = planQuery;
   const sheetCount = plan?.sheets.length ?? 0;
-  const sheetIndex = Math.min(options.sheetIndex, sheetCount - 1);
+  const sheetIndex = clamp(options.sheetIndex, 0, sheetCount - 1);
 
   const isPrebuilt = sheetCount <= MAX_PREBUILT_SHEET_COUNT || request.maxByteCount !== null;
   const sheetQuery = useExportQuery(

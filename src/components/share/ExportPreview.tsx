@@ -15,7 +15,7 @@ import {
 import type { ShareSubject } from '@/services/export/shareSubjects';
 import { contentColumn, GUTTER } from '@/theme';
 import { PreviewPager } from './PreviewPager';
-import { SheetImage } from './SheetImage';
+import { ZoomableSheet } from './ZoomableSheet';
 
 interface ExportPreviewProps {
   context: ShareContext;
@@ -63,7 +63,11 @@ export function ExportPreview({
       {!error && !frame && <LoadingState />}
       {!error && frame && (
         <>
-          <SheetImage sheet={frame.sheet} label={preview.label} style={styles.image} />
+          <ZoomableSheet
+            key={`${frame.sheet.index} ${isEnlarged}`}
+            sheet={frame.sheet}
+            onSwipe={(offset) => setSheetIndex(frame.sheet.index + offset)}
+          />
           <PreviewPager frame={frame} isUpdating={isUpdating} onSelectSheet={setSheetIndex} />
         </>
       )}
@@ -83,7 +87,6 @@ export function ExportPreview({
 
 const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
-  image: { flex: 1, marginTop: 12, marginHorizontal: GUTTER },
   error: { ...contentColumn, paddingHorizontal: GUTTER },
   enlargeButton: { position: 'absolute', top: 4, right: 4 },
 });
