@@ -24,6 +24,20 @@ export async function listPendingPages(reader: SqlReader, limit: number): Promis
   return rows.map(parsePageRow);
 }
 
+export async function hasPendingPages(reader: SqlReader, scanId: string): Promise<boolean> {
+  const sql = "SELECT 1 FROM pages WHERE ocrStatus = 'pending' AND scanId = ? LIMIT 1";
+  return (await reader.getFirst(sql, [scanId])) !== null;
+}
+
+/** Does nothing when the page has since been recognised, edited or deleted. */
+export async function markPageFailed(tx: Transaction, page: Page): Promise<void> {
+  await tx.run(
+    `UPDATE pages SET ocrStatus = 'failed'
+     WHERE id = ? AND processedPath = ? AND ocrStatus = 'pending'`,
+    [page.id, page.processedPath],
+  );
+}
+
 export async function resetFailedPages(tx: Transaction, scanId: string): Promise<void> {
   await tx.run("UPDATE pages SET ocrStatus = 'pending' WHERE scanId = ? AND ocrStatus = 'failed'", [
     scanId,

@@ -1,23 +1,26 @@
 import type { RedactedPageFile, RedactedVersion } from '@/core/model';
 import type { SqlReader, Transaction } from './database';
+import { insertRows, updateRow, type StoredRow } from './rows';
 
-export function getRedactedVersion(
+export async function getRedactedVersion(
   reader: SqlReader,
   scanId: string,
 ): Promise<RedactedVersion | null> {
-  return reader.getFirst('SELECT * FROM redacted_versions WHERE scanId = ?', [scanId]);
+  const row = await reader.getFirst<StoredRow<RedactedVersion>>(
+    'SELECT * FROM redacted_versions WHERE scanId = ?',
+    [scanId],
+  );
+  return row && { ...row, manualTexts: JSON.parse(row.manualTexts) };
 }
 
 /** Stores `version` and makes the current redacted files of its scan part of it. */
 export async function upsertRedactedVersion(
   tx: Transaction,
-  { id, scanId, createdAt, style }: RedactedVersion,
+  version: RedactedVersion,
 ): Promise<void> {
-  await tx.run(
-    `INSERT INTO redacted_versions (id, scanId, createdAt, style) VALUES (?, ?, ?, ?)
-     ON CONFLICT (id) DO UPDATE SET createdAt = excluded.createdAt, style = excluded.style`,
-    [id, scanId, createdAt, style],
-  );
+  const { id, scanId, ...changes } = version;
+  const isUpdated = await updateRow(tx, 'redacted_versions', id, changes);
+  if (!isUpdated) await insertRows(tx, 'redacted_versions', [version]);
   await tx.run(
     'UPDATE redacted_pages SET versionId = ? WHERE pageId IN (SELECT id FROM pages WHERE scanId = ?)',
     [id, scanId],

@@ -10,8 +10,8 @@ import type { Editor } from './useRedactionEditor';
 export function useApplyRedaction(scanId: string, { edits, scanDetections, canUndo }: Editor) {
   const { allowLeaving } = useDiscardGuard(canUndo, { message: messages.redact.discardMessage });
   const { mutate, isPending, progress, cancel } = useStorageTask(applyRedaction, {
-    onSuccess(hasVersion) {
-      showToast(hasVersion ? messages.redact.applied : messages.redact.appliedNothing);
+    onSuccess(version) {
+      showToast(version ? messages.redact.applied : messages.redact.appliedNothing);
       allowLeaving();
       router.dismissTo({ pathname: '/scan/[id]', params: { id: scanId } });
     },

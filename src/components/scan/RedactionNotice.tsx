@@ -9,20 +9,24 @@ interface RedactionNoticeProps {
 
 const { redaction } = messages.scan;
 
-/** Points to Redact when a scan has details or pages that need the user's attention. */
+function getMessage(summary: RedactionSummary): string | null {
+  const { hasRedaction, unreviewedPageCount, hiddenDetailCount, unhiddenDetailCount } = summary;
+  if (summary.pendingPageCount > 0 || summary.failedPageCount > 0) return null;
+  if (!hasRedaction) return unhiddenDetailCount > 0 ? redaction.found(unhiddenDetailCount) : null;
+  if (unreviewedPageCount > 0) return redaction.unreviewed(unreviewedPageCount);
+  if (unhiddenDetailCount > 0) return redaction.stillVisible(unhiddenDetailCount);
+  return hiddenDetailCount === 0 ? redaction.nothingHidden : null;
+}
+
+/** Points to Redact when a recognised scan has details or pages that need the user's attention. */
 export function RedactionNotice({ summary, onReview }: RedactionNoticeProps) {
-  const { hasRedaction, pendingPageCount, unreviewedPageCount, unhiddenDetailCount } = summary;
-  const action = { label: redaction.review, onPress: onReview };
-  if (pendingPageCount > 0) return null;
-  if (unreviewedPageCount > 0) {
-    return (
-      <Notice tone="warning" message={redaction.unreviewed(unreviewedPageCount)} action={action} />
-    );
-  }
-  if (unhiddenDetailCount === 0) return null;
-  return hasRedaction ? (
-    <Notice tone="warning" message={redaction.stillVisible(unhiddenDetailCount)} action={action} />
-  ) : (
-    <Notice message={redaction.found(unhiddenDetailCount)} action={action} />
+  const message = getMessage(summary);
+  if (!message) return null;
+  return (
+    <Notice
+      tone={summary.hasRedaction ? 'warning' : 'brand'}
+      message={message}
+      action={{ label: redaction.review, onPress: onReview }}
+    />
   );
 }

@@ -39,6 +39,8 @@ export interface RedactedVersion {
   scanId: string;
   createdAt: string;
   style: RedactionStyle;
+  /** The text under the user's own boxes. It is hidden on pages that are added or retaken later. */
+  manualTexts: string[];
 }
 
 export interface RedactedPageFile {

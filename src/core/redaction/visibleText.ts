@@ -1,5 +1,9 @@
-import { uniteBoxes, type Box } from '../geometry';
+import { getCoverage, uniteBoxes, type Box } from '../geometry';
 import type { TextBlock, TextWord } from '../model';
+
+const MIN_PHRASE_WORD_COVERAGE = 0.7;
+/** Shorter text, such as a misread stroke of a signature, would match all over a page. */
+const MIN_PHRASE_LENGTH = 2;
 
 /** Contact at an edge counts, so that a word box without area is not missed. */
 function isTouched({ box }: TextWord, hiddenBoxes: readonly Box[]): boolean {
@@ -26,7 +30,7 @@ export function getVisibleTextBlocks(
 }
 
 /** The words that `getVisibleTextBlocks` removes. */
-export function listCoveredWords(
+export function listTouchedWords(
   textBlocks: readonly TextBlock[],
   hiddenBoxes: readonly Box[],
 ): string[] {
@@ -34,4 +38,19 @@ export function listCoveredWords(
     .flatMap((block) => block.words)
     .filter((word) => isTouched(word, hiddenBoxes))
     .map((word) => word.text);
+}
+
+/** For each box and line, the words that lie mostly under the box. */
+export function listCoveredPhrases(
+  textBlocks: readonly TextBlock[],
+  boxes: readonly Box[],
+): string[] {
+  const getPhrase = ({ words }: TextBlock, box: Box) =>
+    words
+      .filter((word) => getCoverage(word.box, box) >= MIN_PHRASE_WORD_COVERAGE)
+      .map((word) => word.text)
+      .join(' ');
+  return boxes
+    .flatMap((box) => textBlocks.map((block) => getPhrase(block, box)))
+    .filter((phrase) => phrase.length >= MIN_PHRASE_LENGTH);
 }

@@ -34,6 +34,7 @@ export const scan = {
       `${formatCount(count, 'personal detail is', 'personal details are')} still visible.`,
     unreviewed: (count: number) =>
       `${formatCount(count, 'page has', 'pages have')} changed since you redacted. New details are hidden for you, but check for names and signatures.`,
+    nothingHidden: 'Nothing is hidden in the redacted version.',
     review: 'Review',
   },
   filing: {

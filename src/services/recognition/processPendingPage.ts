@@ -1,52 +1,17 @@
-import { rotateCorners, type QuarterTurns } from '@/core/geometry';
-import type { Page, PageRecognition, RecognitionEngines, Scan } from '@/core/model';
+import { rotateCorners } from '@/core/geometry';
+import type { Page, RecognitionEngines } from '@/core/model';
 import { getPageText } from '@/core/recognition';
 import type { Transaction } from '@/db/database';
-import { listHiddenWords } from '@/db/hiddenWords';
 import { updatePage } from '@/db/pages';
 import { insertPageRecognition } from '@/db/recognition';
-import { getScan } from '@/db/scans';
 import { refreshSearchIndex } from '@/db/search';
-import { getHiddenWordsKey } from '../hiddenWords';
 import { renderPage } from '../photos/rendering';
 import { isPageUnchanged } from '../redaction/isPageUnchanged';
-import { storeDetails, type FoundDetails } from '../redaction/storeDetails';
+import { storeDetails } from '../redaction/storeDetails';
 import { updateScanFields } from '../scanFields';
 import { commitRows, withNewImages, type AppStorage, type WriteImage } from '../storage';
-import { recognizePage } from './recognizePage';
+import { analyzePage, type PageAnalysis } from './analyzePage';
 import { replacePageImage } from './replacePageImage';
-
-interface PageAnalysis extends FoundDetails {
-  scan: Scan;
-  quarterTurns: QuarterTurns;
-  recognition: PageRecognition;
-  hiddenWordsKey: string;
-}
-
-async function analyzePage(
-  storage: AppStorage,
-  engines: RecognitionEngines,
-  page: Page,
-): Promise<PageAnalysis> {
-  const scan = await getScan(storage.database, page.scanId);
-  if (!scan) throw new Error(`No scan has the id ${page.scanId}`);
-  const { width, height, processedPath, orientationLocked } = page;
-  const image = { width, height, uri: await storage.files.getUri(processedPath) };
-  const [{ quarterTurns, recognition }, { detectDetails, findHiddenWords }] = await Promise.all([
-    recognizePage(engines, image, { mode: scan.mode, allowRotation: !orientationLocked }),
-    // The rules and their vocabularies are large, so they are not loaded at launch.
-    import('@/core/details'),
-  ]);
-  const hiddenWords = await listHiddenWords(storage.database);
-  return {
-    scan,
-    quarterTurns,
-    recognition,
-    suggestions: detectDetails([recognition], scan)[0],
-    hiddenWordMatches: findHiddenWords(recognition, hiddenWords),
-    hiddenWordsKey: getHiddenWordsKey(hiddenWords),
-  };
-}
 
 async function renderUprightImage(
   storage: AppStorage,

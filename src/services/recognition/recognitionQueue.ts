@@ -1,8 +1,12 @@
 import pLimit from 'p-limit';
 import type { Page, RecognitionEngines } from '@/core/model';
-import { updatePage } from '@/db/pages';
-import { listPendingPages, resetFailedPages } from '@/db/recognition';
-import { isPageUnchanged } from '../redaction/isPageUnchanged';
+import {
+  hasPendingPages,
+  listPendingPages,
+  markPageFailed,
+  resetFailedPages,
+} from '@/db/recognition';
+import { loadScanRedaction } from '../redaction';
 import { commitRows, type AppStorage } from '../storage';
 import { processPendingPage } from './processPendingPage';
 
@@ -19,12 +23,6 @@ async function claimPendingPage({ database }: AppStorage): Promise<Page | undefi
   return page;
 }
 
-function markPageFailed(storage: AppStorage, page: Page): Promise<void> {
-  return commitRows(storage, async (tx) => {
-    if (await isPageUnchanged(tx, page)) await updatePage(tx, page.id, { ocrStatus: 'failed' });
-  });
-}
-
 async function runWorker(storage: AppStorage, engines: RecognitionEngines): Promise<void> {
   for (;;) {
     const page = await claimPendingPage(storage);
@@ -32,16 +30,20 @@ async function runWorker(storage: AppStorage, engines: RecognitionEngines): Prom
     try {
       await processPendingPage(storage, engines, page);
     } catch {
-      await markPageFailed(storage, page);
+      await commitRows(storage, (tx) => markPageFailed(tx, page));
     } finally {
       activePageIds.delete(page.id);
+    }
+    if (!(await hasPendingPages(storage.database, page.scanId))) {
+      // Loading cross-checks the pages now, rather than when the user next opens the scan.
+      await loadScanRedaction(storage, page.scanId);
     }
   }
 }
 
 /**
  * Recognises pages until none is pending. The database is the queue, so work resumes after a
- * restart. Rejects only when a page's failure cannot be stored either; that page stays pending.
+ * restart. It rejects only on a storage error, which leaves the remaining pages pending.
  */
 export async function recognizePendingPages(
   storage: AppStorage,

@@ -1,13 +1,15 @@
 import { randomUUID } from 'expo-crypto';
-import type { Detection } from '@/core/model';
+import type { Detection, RedactedVersion } from '@/core/model';
 import { getDetectionsToStore, type RedactionEdits } from '@/core/redaction';
 import type { TaskOptions } from '@/core/task';
+import type { SqlReader } from '@/db/database';
 import { listPageDetections, replacePageDetections } from '@/db/detections';
 import { deleteRedactedVersion, upsertRedactedVersion } from '@/db/redactedVersions';
 import { commitRows, withNewImages, type AppStorage } from '../storage';
 import { requireScanRedaction } from './loadScanRedaction';
-import type { RedactionPage } from './readScanRedaction';
+import type { RedactionPage, ScanRedaction } from './readScanRedaction';
 import { queueRedactionTask, renderOutdatedFiles, storeRenderedFiles } from './redactedFiles';
+import { listManualTexts } from './redactedText';
 
 export interface RedactionRequest {
   scanId: string;
@@ -32,39 +34,57 @@ function mayHideAnything(page: RedactionPage): boolean {
   return page.ocrStatus !== 'done' || page.storedDetections.some(({ hidden }) => hidden);
 }
 
+async function buildVersion(
+  reader: SqlReader,
+  { scan, pages, version, style }: ScanRedaction,
+): Promise<RedactedVersion | null> {
+  if (!pages.some(mayHideAnything)) return null;
+  return {
+    id: version?.id ?? randomUUID(),
+    scanId: scan.id,
+    createdAt: new Date().toISOString(),
+    style,
+    manualTexts: await listManualTexts(reader, pages),
+  };
+}
+
+async function renderAndStore(
+  storage: AppStorage,
+  request: RedactionRequest,
+  options: TaskOptions,
+): Promise<RedactedVersion | null> {
+  const { style } = request.edits;
+  const redaction = await requireScanRedaction(storage, request.scanId);
+  const pages = redaction.pages.map((page) => ({
+    ...page,
+    storedDetections: resolveDetections(page.id, page.storedDetections, request),
+  }));
+  const version = await buildVersion(storage.database, { ...redaction, pages, style });
+
+  await withNewImages(storage, async (writeImage) => {
+    const files = await renderOutdatedFiles(storage, { pages, style, writeImage, ...options });
+    await commitRows(storage, async (tx) => {
+      for (const { id } of pages) {
+        // Read again, because recognition may have stored detections during the render.
+        const detections = resolveDetections(id, await listPageDetections(tx, id), request);
+        await replacePageDetections(tx, id, detections);
+      }
+      await storeRenderedFiles(tx, files);
+      if (version) await upsertRedactedVersion(tx, version);
+      else await deleteRedactedVersion(tx, request.scanId);
+    });
+  });
+  return version;
+}
+
 /**
- * Stores the user's edits and renders the redacted version, all or nothing. Returns whether the
- * scan has such a version afterwards: with nothing to hide, it has none.
+ * Stores the user's edits and renders the redacted version, all or nothing. With nothing to hide,
+ * the scan is left without a version and the result is null.
  */
 export function applyRedaction(
   storage: AppStorage,
   request: RedactionRequest,
   options: TaskOptions = {},
-): Promise<boolean> {
-  const { scanId } = request;
-  const { style } = request.edits;
-  return queueRedactionTask(() =>
-    withNewImages(storage, async (writeImage) => {
-      const redaction = await requireScanRedaction(storage, scanId);
-      const pages = redaction.pages.map((page) => ({
-        ...page,
-        storedDetections: resolveDetections(page.id, page.storedDetections, request),
-      }));
-      const needsVersion = pages.some(mayHideAnything);
-      const files = await renderOutdatedFiles(storage, { pages, style, writeImage, ...options });
-
-      await commitRows(storage, async (tx) => {
-        for (const { id } of pages) {
-          // Read again, because recognition may have stored detections during the render.
-          const detections = resolveDetections(id, await listPageDetections(tx, id), request);
-          await replacePageDetections(tx, id, detections);
-        }
-        await storeRenderedFiles(tx, files);
-        if (!needsVersion) return deleteRedactedVersion(tx, scanId);
-        const id = redaction.version?.id ?? randomUUID();
-        await upsertRedactedVersion(tx, { id, scanId, style, createdAt: new Date().toISOString() });
-      });
-      return needsVersion;
-    }),
-  );
+): Promise<RedactedVersion | null> {
+  return queueRedactionTask(() => renderAndStore(storage, request, options));
 }

@@ -1,50 +1,10 @@
 import pLimit from 'p-limit';
-import { getPageRecognition, updateDetectionState } from '@/db/recognition';
-import { getHiddenWordsKey } from '../hiddenWords';
-import { commitRows, type AppStorage } from '../storage';
-import { isPageUnchanged } from './isPageUnchanged';
+import type { AppStorage } from '../storage';
 import { readScanRedaction, type ScanRedaction } from './readScanRedaction';
-import { storeDetails, type FoundDetails } from './storeDetails';
+import { hasOutdatedDetections, refreshDetections } from './refreshDetections';
 
 // Concurrent readers of an out-of-date scan would each repeat the same search.
 const limit = pLimit(1);
-
-function hasPendingPages({ pages }: ScanRedaction): boolean {
-  return pages.some((page) => page.ocrStatus === 'pending');
-}
-
-/** Cross-checking waits for the last pending page, so that its cost is paid once for a scan. */
-function hasOutdatedDetections(redaction: ScanRedaction): boolean {
-  const hiddenWordsKey = getHiddenWordsKey(redaction.hiddenWords);
-  const canCrossCheck = !hasPendingPages(redaction);
-  return redaction.pages.some(
-    ({ detectionState: state }) =>
-      state && (state.hiddenWordsKey !== hiddenWordsKey || (canCrossCheck && !state.crossChecked)),
-  );
-}
-
-async function refreshDetections(storage: AppStorage, redaction: ScanRedaction): Promise<void> {
-  const { detectDetails, findHiddenWords } = await import('@/core/details');
-  const pages = redaction.pages.filter((page) => page.detectionState);
-  const recognitions = await Promise.all(
-    pages.map((page) => getPageRecognition(storage.database, page)),
-  );
-  const found: FoundDetails[] = detectDetails(recognitions, redaction.scan).map(
-    (suggestions, index) => ({
-      suggestions,
-      hiddenWordMatches: findHiddenWords(recognitions[index], redaction.hiddenWords),
-    }),
-  );
-
-  const hiddenWordsKey = getHiddenWordsKey(redaction.hiddenWords);
-  await commitRows(storage, async (tx) => {
-    for (const [index, page] of pages.entries()) {
-      if (!(await isPageUnchanged(tx, page))) continue;
-      await storeDetails(tx, page, found[index]);
-      await updateDetectionState(tx, { pageId: page.id, hiddenWordsKey, crossChecked: true });
-    }
-  });
-}
 
 /**
  * Reads a scan with detections that account for all of its recognised pages and for the current

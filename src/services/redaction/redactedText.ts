@@ -1,6 +1,11 @@
 import type { TextBlock } from '@/core/model';
 import { getPageText } from '@/core/recognition';
-import { getVisibleTextBlocks } from '@/core/redaction';
+import {
+  getHiddenBoxes,
+  getVisibleTextBlocks,
+  listCoveredPhrases,
+  placeDetections,
+} from '@/core/redaction';
 import type { SqlReader } from '@/db/database';
 import { listTextBlocks } from '@/db/recognition';
 import type { RedactionPage } from './readScanRedaction';
@@ -27,4 +32,19 @@ export async function getPagesText(
     ),
   );
   return texts.filter((text) => text !== '').join('\n\n');
+}
+
+/** The texts that the user hid on `pages` by tapping or drawing. */
+export async function listManualTexts(
+  reader: SqlReader,
+  pages: readonly RedactionPage[],
+): Promise<string[]> {
+  const texts = new Set<string>();
+  for (const { id, storedDetections, corners } of pages) {
+    const manualDetections = storedDetections.filter(({ category }) => category === 'manual');
+    const boxes = getHiddenBoxes(placeDetections(manualDetections, corners));
+    if (boxes.length === 0) continue;
+    for (const text of listCoveredPhrases(await listTextBlocks(reader, id), boxes)) texts.add(text);
+  }
+  return [...texts];
 }

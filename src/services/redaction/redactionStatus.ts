@@ -1,5 +1,5 @@
 import type { OcrStatus } from '@/core/model';
-import { listCoveredWords, placeDetections } from '@/core/redaction';
+import { countDetections, listTouchedWords, placeDetections } from '@/core/redaction';
 import type { SqlReader } from '@/db/database';
 import { listTextBlocks } from '@/db/recognition';
 import type { AppStorage } from '../storage';
@@ -27,14 +27,14 @@ export function summarizeRedaction({ pages, version }: ScanRedaction): Redaction
   const countPages = (status: OcrStatus) =>
     pages.filter((page) => page.ocrStatus === status).length;
   const detections = pages.flatMap((page) => placeDetections(page.storedDetections, page.corners));
-  const hiddenDetailCount = detections.filter(({ hidden }) => hidden).length;
+  const { totalCount, hiddenCount } = countDetections(detections);
   return {
-    hasRedaction: version !== null || hiddenDetailCount > 0,
+    hasRedaction: version !== null || hiddenCount > 0,
     pendingPageCount: countPages('pending'),
     failedPageCount: countPages('failed'),
     unreviewedPageCount: version ? pages.filter((page) => !page.redactedFile?.versionId).length : 0,
-    hiddenDetailCount,
-    unhiddenDetailCount: detections.length - hiddenDetailCount,
+    hiddenDetailCount: hiddenCount,
+    unhiddenDetailCount: totalCount - hiddenCount,
   };
 }
 
@@ -43,7 +43,7 @@ async function listHiddenTexts(reader: SqlReader, page: RedactionPage): Promise<
   if (hiddenDetections.length === 0) return [];
   return [
     ...hiddenDetections.flatMap(({ matchedText }) => matchedText || []),
-    ...listCoveredWords(await listTextBlocks(reader, page.id), getPageHiddenBoxes(page)),
+    ...listTouchedWords(await listTextBlocks(reader, page.id), getPageHiddenBoxes(page)),
   ];
 }
 

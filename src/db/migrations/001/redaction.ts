@@ -37,7 +37,8 @@ export const REDACTION_SCHEMA = `
     id TEXT PRIMARY KEY,
     scanId TEXT NOT NULL UNIQUE REFERENCES scans (id) ON DELETE CASCADE,
     createdAt TEXT NOT NULL,
-    style TEXT NOT NULL CHECK (style IN ('solid', 'blur'))
+    style TEXT NOT NULL CHECK (style IN ('solid', 'blur')),
+    manualTexts TEXT NOT NULL DEFAULT '[]'
   ) STRICT;
 
   CREATE TABLE redacted_pages (
