@@ -1,4 +1,4 @@
-import { getCoverage, uniteBoxes, type Box } from '../geometry';
+import { getCoverage, uniteBoxes, type Box, type Quad } from '../geometry';
 import type { Detail, Detection, Page } from '../model';
 import { projectDetection } from './placement';
 
@@ -59,17 +59,12 @@ export function mergeDetails(
   return merged;
 }
 
-/** Removes the always-hidden-word detections that none of the current `matches` confirms. */
-export function removeUnmatchedWords(
-  detections: readonly Detection[],
-  matches: readonly Detail[],
-  { corners }: Pick<Page, 'corners'>,
-): Detection[] {
-  return detections.filter(
-    (detection) =>
-      detection.category !== 'customWord' ||
-      matches.some(
-        ({ box }) => getCoverage(projectDetection(detection, corners), box) >= SAME_DETAIL_COVERAGE,
-      ),
-  );
+/** Whether one of `details`, found on a page cropped to `corners`, lies over `detection`. */
+export function isFoundAgain(
+  detection: Detection,
+  details: readonly Detail[],
+  corners: Quad,
+): boolean {
+  const storedBox = projectDetection(detection, corners);
+  return details.some(({ box }) => getCoverage(storedBox, box) >= SAME_DETAIL_COVERAGE);
 }
