@@ -1,8 +1,8 @@
-import { useState, type ComponentProps } from 'react';
-import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { Size } from '@/core/geometry';
+import type { ComponentProps } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { clamp } from '@/core/math';
 import type { Page } from '@/core/model';
+import { useLayoutSize } from '@/hooks/useLayoutSize';
 import { getPageLabel } from '@/i18n/getPageLabel';
 import { usePalette } from '@/theme';
 import { createViewerLayout } from './viewport';
@@ -12,7 +12,7 @@ interface PageViewerProps extends Omit<
   ComponentProps<typeof ZoomablePage>,
   'label' | 'layout' | 'onSwipe'
 > {
-  pages: readonly Page[];
+  pages: readonly Pick<Page, 'processedPath' | 'width' | 'height' | 'side'>[];
   pageIndex: number;
   onPageChange: (pageIndex: number) => void;
 }
@@ -20,21 +20,11 @@ interface PageViewerProps extends Omit<
 /** One of `pages`, large on black. A pinch zooms and a swipe turns the page. */
 export function PageViewer({ pages, pageIndex, onPageChange, ...pageProps }: PageViewerProps) {
   const backgroundColor = usePalette().viewer;
-  const [viewport, setViewport] = useState<Size | null>(null);
+  const { size: viewport, onLayout } = useLayoutSize();
   const page = pages[pageIndex];
 
-  function measureViewport({ nativeEvent }: LayoutChangeEvent) {
-    const { width, height } = nativeEvent.layout;
-    // A screen lower in the stack reports an empty size on the web.
-    if (width > 0 && height > 0) setViewport({ width, height });
-  }
-
   return (
-    <View
-      testID="page-viewer"
-      onLayout={measureViewport}
-      style={[styles.viewer, { backgroundColor }]}
-    >
+    <View testID="page-viewer" onLayout={onLayout} style={[styles.viewer, { backgroundColor }]}>
       {viewport && (
         <ZoomablePage
           key={page.processedPath}
