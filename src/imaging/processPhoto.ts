@@ -1,9 +1,16 @@
-import { findPageCorners } from '@/core/edges';
-import { FULL_FRAME, type Quad } from '@/core/geometry';
+import type { SkImage } from '@shopify/react-native-skia';
+import { findPageCorners, type PixelSource } from '@/core/edges';
+import { createHomography, FULL_FRAME, mapQuad, projectPoint, type Quad } from '@/core/geometry';
 import type { PageAdjustments, ScanMode } from '@/core/model';
-import type { EncodedImage, QualityIssue, RenderedPage } from '@/core/photos';
-import { createPageSource, renderPageSource, type PageAppearance } from './renderPage';
-import { createPixelSource } from './sampling';
+import {
+  findQualityIssues,
+  type EncodedImage,
+  type QualityIssue,
+  type RenderedPage,
+} from '@/core/photos';
+import type { PageRegion } from './pageShader';
+import { analyzePage, renderAnalyzedPage, type PageAppearance } from './renderPage';
+import { createPixelSource, sampleQuad } from './sampling';
 import { loadImage, renderImage, runWithDisposalAsync } from './toolkit';
 import type { DecodedPhoto } from './types';
 
@@ -27,23 +34,36 @@ export interface ImportedPhoto {
   qualityIssues: QualityIssue[];
 }
 
+/** Reads the photo in the coordinates of its straightened page. */
+function createPagePixelSource({ photo, corners, size }: PageRegion): PixelSource {
+  const pageToPhoto = createHomography(corners);
+  const toPhotoQuad = (quad: Quad) => mapQuad(quad, (point) => projectPoint(pageToPhoto, point));
+  return {
+    size,
+    sampleQuad: (quad, outputSize) => sampleQuad(photo, toPhotoQuad(quad), outputSize),
+  };
+}
+
 async function extractPage(
-  photo: DecodedPhoto['image'],
+  photo: SkImage,
   { mode, detectEdges, appearance = DEFAULT_APPEARANCE, onStep }: ImportOptions,
-) {
+): Promise<Omit<ImportedPhoto, 'original'>> {
   onStep?.('edges');
   const corners = (detectEdges ? findPageCorners(createPixelSource(photo)) : null) ?? FULL_FRAME;
   onStep?.('render');
-  const adjustments = {
-    corners,
-    shadowRemoved: appearance.shadowRemoved,
-    filter: appearance.filter,
+  const analyzedPage = analyzePage(photo, corners, mode);
+  return {
+    adjustments: { corners, shadowRemoved: appearance.shadowRemoved, filter: appearance.filter },
+    page: await renderAnalyzedPage(analyzedPage, appearance),
+    qualityIssues: findQualityIssues(
+      createPagePixelSource(analyzedPage),
+      analyzedPage.sample,
+      mode,
+    ),
   };
-  const source = createPageSource(photo, corners, mode);
-  return { adjustments, page: await renderPageSource(source, adjustments), qualityIssues: [] };
 }
 
-/** Turns a photo into a page with the default adjustments, and disposes of `photo.image`. */
+/** Turns a photo into a page, and disposes of `photo.image`. */
 export function processPhoto(photo: DecodedPhoto, options: ImportOptions): Promise<ImportedPhoto> {
   return runWithDisposalAsync(async (track) => {
     const [original, extractedPage] = await Promise.all([

@@ -1,84 +1,70 @@
 import { ImageFormat, type SkImage } from '@shopify/react-native-skia';
 import { estimatePageSize, type RgbaImage } from '@/core/edges';
-import { FULL_FRAME, type Quad, type Size } from '@/core/geometry';
+import { FULL_FRAME, type Quad } from '@/core/geometry';
 import type { PageAdjustments, PageFilter, ScanMode } from '@/core/model';
 import {
   ANALYSIS_PIXEL_COUNT,
   estimateIllumination,
   limitPixelCount,
+  UNIFORM_ILLUMINATION,
+  type EncodedImage,
+  type Illumination,
   type RenderedPage,
 } from '@/core/photos';
-import { createPageShader } from './pageShader';
+import { createPageShader, type PageRegion } from './pageShader';
 import { createImage } from './pixels';
 import { renderShader } from './renderShader';
-import { createQuadShader, sampleQuad } from './sampling';
+import { sampleQuad } from './sampling';
 import { encodeJpeg, getImageSize, loadImage, runWithDisposalAsync } from './toolkit';
 
 const PAGE_JPEG_QUALITY = 90;
-const THUMBNAIL_JPEG_QUALITY = 80;
+const PREVIEW_JPEG_QUALITY = 80;
+const PREVIEW_PIXEL_COUNT = 570_000;
 const THUMBNAIL_PIXEL_COUNT = 60_000;
-
-const NO_ILLUMINATION: RgbaImage = { width: 1, height: 1, data: new Uint8Array(4).fill(255) };
 
 export type PageAppearance = Pick<PageAdjustments, 'shadowRemoved' | 'filter'>;
 
-/** A page located in a photo. */
-export interface PageSource {
-  photo: SkImage;
-  corners: Quad;
-  mode: ScanMode;
-  /** Of the straightened page. */
-  size: Size;
-  /** The straightened page, small enough to be analysed in JavaScript. */
+export interface AnalyzedPage extends PageRegion {
+  /** The straightened page, small enough to be read in JavaScript. */
   sample: RgbaImage;
+  illumination: Illumination;
 }
 
-export function createPageSource(photo: SkImage, corners: Quad, mode: ScanMode): PageSource {
+export function analyzePage(photo: SkImage, corners: Quad, mode: ScanMode): AnalyzedPage {
   const size = estimatePageSize(corners, getImageSize(photo), mode);
   const sample = sampleQuad(photo, corners, limitPixelCount(size, ANALYSIS_PIXEL_COUNT));
-  return { photo, corners, mode, size, sample };
+  return { photo, corners, size, sample, illumination: estimateIllumination(sample, mode) };
 }
 
-function drawPage(
-  { photo, corners, mode, size, sample }: PageSource,
-  shadowRemoved: boolean,
-  filter: PageFilter,
-): Promise<SkImage> {
+function drawPage(page: AnalyzedPage, { shadowRemoved, filter }: PageAppearance): Promise<SkImage> {
+  // Thresholding an uncorrected page would make its shadows black and lose the text in them.
+  const isCorrected = shadowRemoved || filter === 'blackAndWhite';
+  const illumination = isCorrected ? page.illumination : UNIFORM_ILLUMINATION;
   return runWithDisposalAsync((track) => {
-    const illumination = track(
-      createImage(shadowRemoved ? estimateIllumination(sample, mode) : NO_ILLUMINATION),
-    );
-    const shader = createPageShader(
-      track(createQuadShader(photo, corners, size)),
-      track(createQuadShader(illumination, FULL_FRAME, size)),
-      { blackPoint: 0, whitePoint: 1 },
-      filter,
-    );
-    return renderShader(track(shader), getImageSize(photo), size);
+    const shader = track(createPageShader(page, illumination, filter));
+    return renderShader(shader, getImageSize(page.photo), page.size);
   });
 }
 
-export function renderPageSource(
-  source: PageSource,
-  { shadowRemoved, filter }: PageAdjustments,
+function encodeThumbnail(pageImage: SkImage): Promise<EncodedImage> {
+  return runWithDisposalAsync((track) => {
+    const size = limitPixelCount(getImageSize(pageImage), THUMBNAIL_PIXEL_COUNT);
+    const thumbnail = track(createImage(sampleQuad(pageImage, FULL_FRAME, size)));
+    return encodeJpeg(thumbnail, PREVIEW_JPEG_QUALITY);
+  });
+}
+
+export function renderAnalyzedPage(
+  page: AnalyzedPage,
+  appearance: PageAppearance,
 ): Promise<RenderedPage> {
   return runWithDisposalAsync(async (track) => {
-    const page = track(await drawPage(source, shadowRemoved, filter));
+    const pageImage = track(await drawPage(page, appearance));
     const [image, thumbnail] = await Promise.all([
-      encodeJpeg(page, PAGE_JPEG_QUALITY),
-      encodeThumbnail(page),
+      encodeJpeg(pageImage, PAGE_JPEG_QUALITY),
+      encodeThumbnail(pageImage),
     ]);
     return { image, thumbnail };
-  });
-}
-
-function encodeThumbnail(page: SkImage) {
-  return runWithDisposalAsync((track) => {
-    const size = limitPixelCount(getImageSize(page), THUMBNAIL_PIXEL_COUNT);
-    return encodeJpeg(
-      track(createImage(sampleQuad(page, FULL_FRAME, size))),
-      THUMBNAIL_JPEG_QUALITY,
-    );
   });
 }
 
@@ -89,7 +75,7 @@ export function renderPage(
 ): Promise<RenderedPage> {
   return runWithDisposalAsync(async (track) => {
     const photo = track(await loadImage(originalUri));
-    return renderPageSource(createPageSource(photo, adjustments.corners, mode), adjustments);
+    return renderAnalyzedPage(analyzePage(photo, adjustments.corners, mode), adjustments);
   });
 }
 
@@ -99,18 +85,14 @@ export function renderFilterPreviews(
   mode: ScanMode,
 ): Promise<Record<PageFilter, string>> {
   return runWithDisposalAsync(async (track) => {
-    const { sample } = createPageSource(track(await loadImage(originalUri)), corners, mode);
-    const source = {
-      photo: track(createImage(sample)),
-      corners: FULL_FRAME,
-      mode,
-      size: sample,
-      sample,
-    };
-    const renderPreview = async (filter: PageFilter) => {
-      const preview = track(await drawPage(source, shadowRemoved, filter));
-      return `data:image/jpeg;base64,${preview.encodeToBase64(ImageFormat.JPEG, THUMBNAIL_JPEG_QUALITY)}`;
-    };
+    const page = analyzePage(track(await loadImage(originalUri)), corners, mode);
+    const size = limitPixelCount(page.size, PREVIEW_PIXEL_COUNT);
+    const photo = track(createImage(sampleQuad(page.photo, corners, size)));
+    const smallPage = { ...page, photo, corners: FULL_FRAME, size };
+    async function renderPreview(filter: PageFilter): Promise<string> {
+      const preview = track(await drawPage(smallPage, { shadowRemoved, filter }));
+      return `data:image/jpeg;base64,${preview.encodeToBase64(ImageFormat.JPEG, PREVIEW_JPEG_QUALITY)}`;
+    }
     return {
       color: await renderPreview('color'),
       grayscale: await renderPreview('grayscale'),

@@ -1,6 +1,7 @@
+import type { RgbaImage } from '../edges';
 import type { Size } from '../geometry';
 
-/** One byte for each pixel, row-major. A mask is a plane of 0 and 1. */
+/** One byte for each pixel, row-major. */
 export interface Plane extends Size {
   values: Uint8Array;
 }
@@ -9,30 +10,89 @@ export function createPlane({ width, height }: Size): Plane {
   return { width, height, values: new Uint8Array(width * height) };
 }
 
-/** Takes the maximum along each row and transposes, so that two calls cover both axes. */
-function dilateRows({ width, height, values }: Plane, radius: number): Plane {
-  const output = createPlane({ width: height, height: width });
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      let maximum = 0;
-      for (let i = Math.max(0, x - radius); i <= Math.min(width - 1, x + radius); i++) {
-        maximum = Math.max(maximum, values[y * width + i]);
-      }
-      output.values[x * height + y] = maximum;
-    }
+export function mapPlane(plane: Plane, transform: (value: number, index: number) => number): Plane {
+  return { ...plane, values: plane.values.map(transform) };
+}
+
+export function createBorderMask({ width, height }: Size): Uint8Array {
+  const mask = new Uint8Array(width * height).fill(1);
+  for (let y = 1; y < height - 1; y++) mask.fill(0, y * width + 1, (y + 1) * width - 1);
+  return mask;
+}
+
+export function getLuma(red: number, green: number, blue: number): number {
+  return (77 * red + 150 * green + 29 * blue) >> 8;
+}
+
+export function createLumaPlane(image: RgbaImage): Plane {
+  const { data } = image;
+  return mapPlane(createPlane(image), (_, index) =>
+    getLuma(data[4 * index], data[4 * index + 1], data[4 * index + 2]),
+  );
+}
+
+export function mergeToLuma([red, green, blue]: Plane[]): Plane {
+  return mapPlane(red, (value, index) => getLuma(value, green.values[index], blue.values[index]));
+}
+
+/** Returns the level below which `fraction` of the values lie, counting those where `mask` is set. */
+export function getPercentile({ values }: Plane, fraction: number, mask?: Uint8Array): number {
+  const histogram = new Uint32Array(256);
+  let count = 0;
+  for (let index = 0; index < values.length; index++) {
+    if (mask && !mask[index]) continue;
+    histogram[values[index]]++;
+    count++;
   }
-  return output;
+  let level = 0;
+  let cumulativeCount = histogram[0];
+  while (cumulativeCount < fraction * count) cumulativeCount += histogram[++level];
+  return level;
 }
 
-function dilatePlane(plane: Plane, radius: number): Plane {
-  return dilateRows(dilateRows(plane, radius), radius);
+type Combine = (previous: number, current: number, next: number) => number;
+
+/** Applies a separable 3 × 3 filter, repeating the border values. */
+function filterOnce({ width, height, values }: Plane, combine: Combine): Plane {
+  const rows = new Uint8Array(values.length);
+  for (let index = 0; index < values.length; index++) {
+    const x = index % width;
+    rows[index] = combine(
+      values[x > 0 ? index - 1 : index],
+      values[index],
+      values[x < width - 1 ? index + 1 : index],
+    );
+  }
+  const output = new Uint8Array(values.length);
+  for (let index = 0; index < values.length; index++) {
+    const above = index >= width ? index - width : index;
+    const below = index + width < values.length ? index + width : index;
+    output[index] = combine(rows[above], rows[index], rows[below]);
+  }
+  return { width, height, values: output };
 }
 
-function invertPlane(plane: Plane): Plane {
-  return { ...plane, values: plane.values.map((value) => 255 - value) };
+function filterPlane(plane: Plane, radius: number, combine: Combine): Plane {
+  return radius === 0 ? plane : filterPlane(filterOnce(plane, combine), radius - 1, combine);
+}
+
+export function dilatePlane(plane: Plane, radius: number): Plane {
+  return filterPlane(plane, radius, Math.max);
+}
+
+export function erodePlane(plane: Plane, radius: number): Plane {
+  return filterPlane(plane, radius, Math.min);
 }
 
 /** Removes dark features narrower than the window, and leaves the edges of wider ones in place. */
 export function closePlane(plane: Plane, radius: number): Plane {
-  return invertPlane(dilatePlane(invertPlane(dilatePlane(plane, radius)), radius));
+  return erodePlane(dilatePlane(plane, radius), radius);
+}
+
+export function blurPlane(plane: Plane, radius: number): Plane {
+  return filterPlane(
+    plane,
+    radius,
+    (previous, current, next) => (previous + current + next + 1) / 3,
+  );
 }
