@@ -1,4 +1,5 @@
 import { findDates } from '../dates';
+import type { ScanMode } from '../model';
 import { foldCharacters } from '../text/foldCharacters';
 import { removeOverlaps } from '../text/spans';
 import { isIdentityText } from './isIdentityText';
@@ -17,8 +18,7 @@ import type { AnalyzedText } from './types';
 interface PageContext {
   layout?: PageLayout;
   hasFace?: boolean;
-  /** Set when the page is known to be an identity document, whatever its text. */
-  isIdentityDocument?: boolean;
+  mode?: ScanMode;
 }
 
 export function analyzeText(sourceText: string, context: PageContext = {}): AnalyzedText {
@@ -28,12 +28,14 @@ export function analyzeText(sourceText: string, context: PageContext = {}): Anal
   const quantities = findQuantities(foldedText);
   const mrzLines = findMrzLines(text);
   const wordLabels = findLabels(text, foldedText);
+  const identityLabels = removeOverlaps([
+    ...wordLabels,
+    ...findNumberedFields(maskSpans(foldedText, dates)),
+  ]);
   const isIdentityDocument =
-    context.isIdentityDocument ||
-    isIdentityText({ text, labels: wordLabels, mrzLines }, context.hasFace ?? false);
-  const labels = isIdentityDocument
-    ? removeOverlaps([...wordLabels, ...findNumberedFields(maskSpans(foldedText, dates))])
-    : wordLabels;
+    context.mode === 'id' ||
+    isIdentityText({ text, labels: identityLabels, mrzLines }, context.hasFace ?? false);
+  const labels = isIdentityDocument ? identityLabels : wordLabels;
 
   const createLookup = (kinds: readonly LabelKind[]) => {
     const competingLabels = labels.filter(({ kind }) => kinds.includes(kind));
@@ -49,6 +51,7 @@ export function analyzeText(sourceText: string, context: PageContext = {}): Anal
     mrzLines,
     mrzValues: readMrzValues(mrzLines),
     isIdentityDocument,
+    isReceipt: context.mode === 'receipt',
     findDateLabels: createLookup(DATE_LABEL_KINDS),
     findNumberLabels: createLookup(NUMBER_LABEL_KINDS),
   };

@@ -48,7 +48,7 @@ export function detectDetails(
       analyzeText(layouts[index].text, {
         layout: layouts[index],
         hasFace: page.faces.length > 0,
-        isIdentityDocument: mode === 'id' || isCardBack,
+        mode: isCardBack ? 'id' : mode,
       }),
     );
   }

@@ -22,6 +22,7 @@ export interface AnalyzedText {
   mrzLines: MrzLine[];
   mrzValues: MrzValues;
   isIdentityDocument: boolean;
+  isReceipt: boolean;
   findDateLabels: LabelLookup;
   findNumberLabels: LabelLookup;
 }

@@ -1,5 +1,7 @@
 import { getSpanText } from '../../text/spans';
 import type { AnalyzedText } from '../types';
+import { ADDRESSEE_PREFIXES } from '../vocabulary/commonWords';
+import { createTermPattern } from '../vocabulary/terms';
 import type { AddressSegment } from './features';
 import { isAmbiguousStreetType } from './tokens';
 
@@ -13,6 +15,12 @@ const POSTAL_CODE_AND_TOWN =
 // Four digits could be a year, so they count only under a street: "Im Feld 4", "8400 Winterthur".
 const SHORT_POSTAL_CODE_AND_TOWN = /^(?:\d{4}|\d{3} \d\d) ?\D{3,30}$/;
 const STREET_AND_NUMBER = /^\D{4,40}\d{1,4}[a-zA-Z]?(?:[/-]\d{1,3}){0,2}$/;
+const REGION_AND_POSTAL_CODE = /^\D{0,30}\d{5,6}(?:-\d{4})?$/;
+const ADDRESSEE_PREFIX = new RegExp(
+  String.raw`(?:^|[\n\f])${createTermPattern(ADDRESSEE_PREFIXES)}[.:]?\s{1,2}$`,
+);
+const MIN_ADDRESS_LINE_COUNT = 2;
+const MAX_ADDRESSEE_SEGMENT_COUNT = 5;
 const YEAR = /^(?:19|20)\d\d$/;
 
 function getTextBefore({ foldedText }: AnalyzedText, { start }: AddressSegment): string {
@@ -63,9 +71,9 @@ function isNumberedNameAnchor(analysis: AnalyzedText, block: AddressSegment[], i
   if (hasAddressLabel(analysis, segment)) return true;
   const following = block.slice(index + 1, index + 4);
   if (following.some(({ isCountry }) => isCountry)) return true;
-  const [text, nextText = ''] = block
-    .slice(index, index + 2)
-    .map((part) => getSpanText(analysis.text, part));
+  const [text, nextText = ''] = [segment, ...following].map((part) =>
+    getSpanText(analysis.text, part),
+  );
   if (POSTAL_CODE_AND_TOWN.test(text)) return true;
   if (STREET_AND_NUMBER.test(text) && SHORT_POSTAL_CODE_AND_TOWN.test(nextText)) return true;
 
@@ -76,6 +84,27 @@ function isNumberedNameAnchor(analysis: AnalyzedText, block: AddressSegment[], i
   return preposition.test(getTextBefore(analysis, segment));
 }
 
+/** "Chapel Hill, North Carolina 27514", "Redmond WA, 98052", "Pune - 411001". */
+function endsTownLine({ text }: AnalyzedText, block: AddressSegment[], index: number): boolean {
+  const segment = block[index];
+  if (index < 2 || block[index - 1].hasNumber) return false;
+  if (segment.link !== 'comma' && block[index - 1].link !== 'comma') return false;
+  return REGION_AND_POSTAL_CODE.test(getSpanText(text, segment));
+}
+
+/** The lines under "Ms Imogen Hale" or "Bill to: Imogen Hale" are an address, known words or not. */
+function isUnderAddressee(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
+  const lineCount = block
+    .slice(1, MAX_ADDRESSEE_SEGMENT_COUNT)
+    .filter(({ link }) => link === 'line').length;
+  return (
+    index === 1 &&
+    block[index].link === 'line' &&
+    lineCount >= MIN_ADDRESS_LINE_COUNT &&
+    ADDRESSEE_PREFIX.test(getTextBefore(analysis, block[0]))
+  );
+}
+
 /** True when the segment at `index` shows that `block`, a run of linked segments, has an address. */
 export function isAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
   const segment = block[index];
@@ -83,6 +112,7 @@ export function isAnchor(analysis: AnalyzedText, block: AddressSegment[], index:
   if (block[index + 1]?.link === 'conjunction' && getIntersectionPrefixLength(analysis, segment)) {
     return true;
   }
+  if (endsTownLine(analysis, block, index) || isUnderAddressee(analysis, block, index)) return true;
   if (segment.hasStreet) return isStreetAnchor(analysis, block, index);
   if (segment.isExcluded) return false;
   if (segment.isNumberedName) return isNumberedNameAnchor(analysis, block, index);

@@ -44,7 +44,10 @@ function findFirstIndex(analysis: AnalyzedText, block: AddressSegment[], anchorI
     if (link === 'blankLine') break;
     if (link === 'conjunction') return hasAddressLabel(analysis, segment) ? index : firstIndex;
     const isStreet = needsStreet && isStreetLine(segment);
-    const isTown = needsStreet && anchor.hasPostalCode && index === anchorIndex - 1;
+    const isTown =
+      needsStreet &&
+      index === anchorIndex - 1 &&
+      (anchor.hasPostalCode || (anchor.hasPlainPostalCode && link === 'comma'));
     if (isStreet || isTown || isBuilding(segment)) firstIndex = index;
     else if (!needsStreet) break;
     if (isStreet) needsStreet = false;
@@ -52,7 +55,11 @@ function findFirstIndex(analysis: AnalyzedText, block: AddressSegment[], anchorI
   return firstIndex;
 }
 
-function findLastIndex(block: AddressSegment[], anchorIndex: number): number {
+function findLastIndex(
+  analysis: AnalyzedText,
+  block: AddressSegment[],
+  anchorIndex: number,
+): number {
   const anchor = block[anchorIndex];
   let lastIndex = anchorIndex;
   let plainCount = 0;
@@ -72,7 +79,7 @@ function findLastIndex(block: AddressSegment[], anchorIndex: number): number {
       break;
     } else if (
       ++plainCount <= MAX_PLAIN_SEGMENT_COUNT &&
-      (!isComplete || segment.link === 'comma')
+      (!isComplete || segment.link === 'comma' || analysis.isIdentityDocument)
     ) {
       lastIndex = index;
     }
@@ -114,7 +121,7 @@ export function findAddresses(analysis: AnalyzedText): TextSpan[] {
     for (let index = 0; index < block.length; index++) {
       if (!isAnchor(analysis, block, index)) continue;
       const start = getStart(analysis, block[findFirstIndex(analysis, block, index)]);
-      index = findLastIndex(block, index);
+      index = findLastIndex(analysis, block, index);
       spans.push({ start, end: block[index].end });
     }
   }

@@ -1,6 +1,6 @@
 import type { TextSpan } from '../../text/spans';
 import { countDigits, hasDigit, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
-import { SALUTATIONS, STOP_WORDS } from '../vocabulary/commonWords';
+import { ADDRESSEE_PREFIXES, SALUTATIONS, STOP_WORDS } from '../vocabulary/commonWords';
 import {
   AMBIGUOUS_STREET_TYPES,
   AMBIGUOUS_UNIT_TYPES,
@@ -10,7 +10,7 @@ import {
   TRAILING_STREET_TYPES,
   UNIT_TYPES,
 } from '../vocabulary/streets';
-import { createTermSet } from '../vocabulary/terms';
+import { createTermPattern, createTermSet } from '../vocabulary/terms';
 
 export type TokenKind =
   | 'number'
@@ -44,7 +44,7 @@ const LONG_POSTAL_CODE = /^\d{4,5}-\d{3,4}$/;
 const MAX_NUMBER_DIGIT_COUNT = 6;
 // Recognition has no "ß", and puts one or two other letters in its place.
 const COMPOUND_STREET = new RegExp(
-  `^.{3,40}(?:${Array.from(createTermSet(STREET_SUFFIXES)).join('|')}|stra[^dgnt]{1,2}e)$`,
+  `^.{3,40}(?:${createTermPattern(STREET_SUFFIXES)}|stra[^dgnt]{1,2}e)$`,
 );
 // In a line this short, a capitalised stop word is part of a name: "27 The Ridings".
 const MAX_ADDRESS_LINE_LENGTH = 40;
@@ -55,7 +55,7 @@ const AMBIGUOUS_STREET_TYPE_SET = createTermSet(AMBIGUOUS_STREET_TYPES);
 const TERM_SETS: [TokenKind, Set<string>][] = [
   ['trailingStreetType', createTermSet(TRAILING_STREET_TYPES)],
   ['leadingStreetType', createTermSet(LEADING_STREET_TYPES)],
-  ['stopWord', createTermSet(SALUTATIONS)],
+  ['stopWord', createTermSet({ ...SALUTATIONS, honorifics: ADDRESSEE_PREFIXES.honorifics })],
   ['unitType', createTermSet(UNIT_TYPES)],
   ['ambiguousUnitType', createTermSet(AMBIGUOUS_UNIT_TYPES)],
 ];

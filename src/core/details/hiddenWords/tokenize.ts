@@ -1,9 +1,12 @@
 import { foldText } from '../../text/foldText';
 import { getMatchSpan, type TextSpan } from '../../text/spans';
 import { LETTERS } from '../text/characters';
+import { mergeLookalikes } from '../text/lookalikes';
 
 export interface Token extends TextSpan {
   foldedText: string;
+  /** `foldedText` with lookalikes merged, so that a misread word has the same shape. */
+  shape: string;
 }
 
 // Punctuation inside a name or phrase, which print and recognition add and drop freely.
@@ -18,9 +21,21 @@ const TOKEN_PATTERN = new RegExp(
   'g',
 );
 
+const LETTER_LOOKALIKES: Record<string, string> = { m: 'rn', w: 'vv', c: 'e', q: 'g' };
+
+function createToken(match: RegExpExecArray): Token {
+  const foldedText = foldText(match[0]);
+  const shape = mergeLookalikes(foldedText).replace(
+    /[mwcq]/g,
+    (letter) => LETTER_LOOKALIKES[letter],
+  );
+  const { start, end } = getMatchSpan(match);
+  return { start, end, foldedText, shape };
+}
+
 /** Splits `text` wherever a whole word may begin or end. Each CJK character or sign is a token. */
 export function tokenizeText(text: string): Token[] {
   return Array.from(text.matchAll(TOKEN_PATTERN))
     .filter(([, joiner]) => joiner === undefined)
-    .map((match) => ({ ...getMatchSpan(match), foldedText: foldText(match[0]) }));
+    .map(createToken);
 }

@@ -1,15 +1,16 @@
 import { distance } from 'fastest-levenshtein';
 import type { HiddenWord } from '../../model';
 import { CJK_CHARACTER, hasDigit, LETTERS } from '../text/characters';
-import { mergeLookalikes } from '../text/lookalikes';
-import { tokenizeText } from './tokenize';
+import { tokenizeText, type Token } from './tokenize';
+
+/** One or more tokens, joined. */
+export type Spelling = Pick<Token, 'foldedText' | 'shape'>;
 
 export interface WordMatcher {
-  /** The bounds on the length of a matching `foldedText`. */
-  minLength: number;
-  maxLength: number;
-  /** `foldedText` is the joined tokens of `printedText`. */
-  isMatch(foldedText: string, printedText: string): boolean;
+  /** The shape of every match contains at least one of these. */
+  seeds: string[];
+  maxShapeLength: number;
+  isMatch(spelling: Spelling, printedText: string): boolean;
 }
 
 /** Below this length, a slip of recognition cannot be told from a different word. */
@@ -17,39 +18,36 @@ const MIN_LOOKALIKE_LENGTH = 4;
 /** A word of at least each of these lengths tolerates one more arbitrary edit. */
 const EDIT_LENGTHS = [8, 16];
 const MIN_CJK_EDIT_LENGTH = 5;
-/** "rn" for "m" makes the recognised text longer than the word. */
-const MAX_ADDED_LENGTH = 2;
 
 const NON_ASCII_LETTER = /[\u00c0-\u024f]/g;
 const ONLY_WORD_CHARACTERS = new RegExp(String.raw`^[${LETTERS}\d]{1,200}$`);
 const TRANSLITERATIONS: Record<string, string> = { ä: 'ae', ö: 'oe', ü: 'ue', å: 'aa', ø: 'oe' };
 // What an engine that lacks these letters reads in their place.
 const MISREADINGS: Record<string, string> = { ß: 'b', ł: 't', ñ: 'fi' };
-const LETTER_LOOKALIKES: Record<string, string> = { rn: 'm', vv: 'w', c: 'e', q: 'g' };
 
-function foldTokens(text: string): string {
-  return tokenizeText(text)
-    .map(({ foldedText }) => foldedText)
-    .join('');
+function getSpelling(text: string): Spelling {
+  const tokens = tokenizeText(text);
+  return {
+    foldedText: tokens.map(({ foldedText }) => foldedText).join(''),
+    shape: tokens.map(({ shape }) => shape).join(''),
+  };
 }
 
-function getShape(foldedText: string): string {
-  return mergeLookalikes(foldedText).replace(/rn|vv|[cq]/g, (part) => LETTER_LOOKALIKES[part]);
+function allowsLookalikes({ foldedText }: Spelling): boolean {
+  return foldedText.length >= MIN_LOOKALIKE_LENGTH;
 }
 
 /** "Müller" is also printed as "MUELLER", and read as "Muller" or "Mller". */
-function listSpellings(text: string): string[] {
+function listVariants(text: string): Spelling[] {
   const lowerCaseText = text.normalize('NFC').toLowerCase();
   const replaceLetters = (getReplacement: (letter: string) => string) =>
     lowerCaseText.replace(NON_ASCII_LETTER, getReplacement);
-  const variants = [
+  return [
     replaceLetters((letter) => TRANSLITERATIONS[letter] ?? letter),
     replaceLetters((letter) => MISREADINGS[letter] ?? letter),
     replaceLetters(() => ''),
     lowerCaseText.replace(/\.(?= |$)/g, ''),
-  ].map(foldTokens);
-  const longVariants = variants.filter(({ length }) => length >= MIN_LOOKALIKE_LENGTH);
-  return Array.from(new Set([foldTokens(text), ...longVariants]));
+  ].map(getSpelling);
 }
 
 /** A number or a sign that differs in one character is a different number or sign. */
@@ -66,25 +64,31 @@ function hasSameCase(first: string, second: string): boolean {
   return distance(a, b) === distance(a.toLowerCase(), b.toLowerCase());
 }
 
-export function createWordMatcher({ text, caseSensitive }: HiddenWord): WordMatcher {
-  const spellings = listSpellings(text);
-  const [key] = spellings;
-  const shapes = key.length >= MIN_LOOKALIKE_LENGTH ? spellings.map(getShape) : [];
-  const maxEdits = getMaxEdits(key);
+/** With `maxEdits` edits, one of `maxEdits + 1` pieces is unchanged. */
+function splitIntoSeeds(shape: string, maxEdits: number): string[] {
+  const length = Math.ceil(shape.length / (maxEdits + 1));
+  return Array.from({ length: maxEdits + 1 }, (_, index) =>
+    shape.slice(index * length, (index + 1) * length),
+  );
+}
 
-  function isMisreading(foldedText: string): boolean {
-    const shape = getShape(foldedText);
+export function createWordMatcher({ text, caseSensitive }: HiddenWord): WordMatcher {
+  const word = getSpelling(text);
+  const shapes = [word, ...listVariants(text)].filter(allowsLookalikes).map(({ shape }) => shape);
+  const maxEdits = getMaxEdits(word.foldedText);
+
+  function isMisreading(shape: string): boolean {
     if (shapes.includes(shape)) return true;
+    if (maxEdits === 0 || Math.abs(shape.length - word.shape.length) > maxEdits) return false;
     // A longer word that contains this one is a different word: "Sanderson" for "Anderson".
-    return maxEdits > 0 && !shape.includes(shapes[0]) && distance(shape, shapes[0]) <= maxEdits;
+    return !shape.includes(word.shape) && distance(shape, word.shape) <= maxEdits;
   }
 
-  const lengths = spellings.map(({ length }) => length);
   return {
-    minLength: Math.min(...lengths, ...shapes.map(({ length }) => length)) - maxEdits,
-    maxLength: Math.max(...lengths) + MAX_ADDED_LENGTH,
-    isMatch: (foldedText, printedText) =>
-      (foldedText === key || isMisreading(foldedText)) &&
+    seeds: [...shapes, ...splitIntoSeeds(word.shape, maxEdits)],
+    maxShapeLength: Math.max(word.shape.length + maxEdits, ...shapes.map(({ length }) => length)),
+    isMatch: ({ foldedText, shape }, printedText) =>
+      (foldedText === word.foldedText || isMisreading(shape)) &&
       (!caseSensitive || hasSameCase(printedText, text)),
   };
 }

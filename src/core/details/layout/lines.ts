@@ -17,7 +17,11 @@ export const UNREADABLE_TEXT = '\ufffd';
 
 /** In line heights. */
 const MAX_WORD_GAP = 1.6;
-const MAX_JOIN_GAP = 0.9;
+const MAX_JOIN_GAP = 0.8;
+// Payment cards set their groups far apart.
+const MAX_DIGIT_GROUP_GAP = 2.2;
+const DIGIT_GROUP = /^\d{4}$/;
+
 const MAX_JOIN_HEIGHT_RATIO = 1.7;
 const MIN_SKEW_DEGREES = 1;
 
@@ -30,15 +34,18 @@ function createLine(words: TextWord[], angle: number): Line {
   return { words, angle, box: uniteBoxes(words.map(({ box }) => box)) };
 }
 
-function isColumnGap({ box: left }: TextWord, { box: right }: TextWord): boolean {
-  return -getHorizontalOverlap(left, right) > MAX_WORD_GAP * Math.max(left.h, right.h);
+function isWithinGap(left: TextWord, right: TextWord, maxGap: number): boolean {
+  const isGroupedNumber = DIGIT_GROUP.test(left.text) && DIGIT_GROUP.test(right.text);
+  const gap = -getHorizontalOverlap(left.box, right.box) / Math.max(left.box.h, right.box.h);
+  return gap <= (isGroupedNumber ? MAX_DIGIT_GROUP_GAP : maxGap);
 }
 
-function canJoin({ box: left }: Line, { box: right }: Line): boolean {
-  const minHeight = Math.min(left.h, right.h);
+function canJoin(left: Line, right: Line): boolean {
+  const heights = [left.box.h, right.box.h];
   return (
-    Math.abs(getHorizontalOverlap(left, right)) <= MAX_JOIN_GAP * minHeight &&
-    Math.max(left.h, right.h) <= MAX_JOIN_HEIGHT_RATIO * minHeight
+    isWithinGap(left.words[left.words.length - 1], right.words[0], MAX_JOIN_GAP) &&
+    getHorizontalOverlap(left.box, right.box) <= Math.min(...heights) &&
+    Math.max(...heights) <= MAX_JOIN_HEIGHT_RATIO * Math.min(...heights)
   );
 }
 
@@ -51,7 +58,9 @@ export function buildLines(page: PageRecognition): Line[] {
       text: text || UNREADABLE_TEXT,
       box: convertToFrame(scaleBox(box, page), angle),
     }));
-    return splitWhere(words, isColumnGap).map((group) => createLine(group, angle));
+    return splitWhere(words, (left, right) => !isWithinGap(left, right, MAX_WORD_GAP)).map(
+      (group) => createLine(group, angle),
+    );
   });
 
   const neighbors = createNeighborIndex(fragments);

@@ -28,26 +28,26 @@ export function createNeighborIndex<T extends FramedBox>(lines: readonly T[]): N
   );
   const indexByLine = new Map(sortedLines.map((line, index) => [line, index]));
 
-  /** Lines with the same angle before or after `line`, nearest first. */
-  function getCandidates(line: T, direction: -1 | 1): T[] {
-    const index = indexByLine.get(line) ?? 0;
-    const candidates =
-      direction === 1
-        ? sortedLines.slice(index + 1, index + 1 + MAX_SEARCH_LENGTH)
-        : sortedLines.slice(Math.max(0, index - MAX_SEARCH_LENGTH), index).reverse();
-    return candidates.filter(({ angle }) => angle === line.angle);
-  }
-
   function findInRow(line: T, direction: -1 | 1): T | undefined {
-    return [...getCandidates(line, -1), ...getCandidates(line, 1)]
-      .filter(({ box }) => direction * (box.x - line.box.x) > 0 && isSameRow(box, line.box))
+    const index = indexByLine.get(line) ?? 0;
+    return sortedLines
+      .slice(Math.max(0, index - MAX_SEARCH_LENGTH), index + MAX_SEARCH_LENGTH)
+      .filter(
+        ({ box, angle }) =>
+          angle === line.angle && direction * (box.x - line.box.x) > 0 && isSameRow(box, line.box),
+      )
       .sort((a, b) => direction * (a.box.x - b.box.x))[0];
   }
 
   function findInColumn(line: T, direction: -1 | 1, range = line.box): T | undefined {
-    return getCandidates(line, direction).find(
-      ({ box }) => getHorizontalOverlap(box, range) > 0 && !isSameRow(box, line.box),
-    );
+    const index = indexByLine.get(line) ?? 0;
+    for (let step = 1; step <= MAX_SEARCH_LENGTH; step++) {
+      const other: T | undefined = sortedLines[index + direction * step];
+      if (other?.angle !== line.angle) break;
+      if (getHorizontalOverlap(other.box, range) > 0 && !isSameRow(other.box, line.box))
+        return other;
+    }
+    return undefined;
   }
 
   return {

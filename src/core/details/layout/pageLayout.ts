@@ -66,7 +66,8 @@ export function buildPageLayout(page: PageRecognition): PageLayout {
   return createLayout(groupParagraphs(buildLines(page)), page);
 }
 
-/** In the reading order of `page.textBlocks`. */
-export function buildRowLayout(page: PageRecognition): PageLayout {
-  return createLayout([buildLines(page)], page);
+/** The same lines in two orders: as `buildPageLayout` reads them, and as `page.textBlocks` does. */
+export function buildColumnAndRowLayouts(page: PageRecognition): PageLayout[] {
+  const lines = buildLines(page);
+  return [groupParagraphs(lines), [lines]].map((paragraphs) => createLayout(paragraphs, page));
 }

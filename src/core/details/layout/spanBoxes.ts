@@ -4,6 +4,7 @@ import { findOverlappingSpans, type TextSpan } from '../../text/spans';
 import { CJK_CHARACTER } from '../text/characters';
 import type { DetailSpan } from '../types';
 import { convertToPage } from './frame';
+import { UNREADABLE_TEXT } from './lines';
 import type { LayoutLine, PageLayout } from './pageLayout';
 
 /** In line heights. Word boxes can clip their first and last letters. */
@@ -59,13 +60,11 @@ export function locateSpan(layout: PageLayout, span: DetailSpan, extraPaddingX =
   return findOverlappingSpans(layout.lines, span).map((line) => {
     const spanBox = getSpanBox(line, span);
     const paddedBox = padTextBox(padBox(spanBox, extraPaddingX * spanBox.h, 0));
+    const text = layout.text.slice(Math.max(span.start, line.start), Math.min(span.end, line.end));
     return {
       category: span.category,
       box: normalizeFrameBox(paddedBox, line.angle, layout.size),
-      matchedText: layout.text.slice(
-        Math.max(span.start, line.start),
-        Math.min(span.end, line.end),
-      ),
+      matchedText: text.split(UNREADABLE_TEXT).join('').trim() || null,
     };
   });
 }

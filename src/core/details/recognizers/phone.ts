@@ -13,9 +13,15 @@ const PHONE_PATTERN = new RegExp(
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
 const MIN_MEAN_GROUP_LENGTH = 1.8;
-// An item's code beside its quantity, on a receipt.
-const CODE_AND_COUNT = /^[1-9] \d{6,14}$|^\d{6,14} \d$/;
-const THOUSANDS = /^[1-9]\d{0,2}(?:\.\d{3}){2,4}$|^[1-9](?: \d{3}){2}$/;
+const OTHER_NUMBERS = [
+  YEAR_RANGE,
+  // Thousands: "12.345.678", "1 200 000".
+  /^[1-9]\d{0,2}(?:\.\d{3}){2,4}$|^[1-9](?: \d{3}){2}$/,
+  // A range of round numbers: "4500 - 11000".
+  /^[1-9]\d{0,5}00 ?- ?[1-9]\d{0,5}00$/,
+  // An item's code beside its quantity.
+  /^[1-9] \d{6,14}$|^\d{6,14} \d$/,
+];
 
 /** Where a number is commonly written without separators, with the shape it has there. */
 const UNSEPARATED_FORMATS: [CountryCode, RegExp][] = [
@@ -34,7 +40,7 @@ function hasPhoneShape(value: string): boolean {
   const digits = getDigits(number);
   if (digits.length < MIN_DIGIT_COUNT) return false;
   if (/^\(?\+/.test(number)) return true;
-  if (digits.length > MAX_DIGIT_COUNT || THOUSANDS.test(number) || YEAR_RANGE.test(number)) {
+  if (digits.length > MAX_DIGIT_COUNT || OTHER_NUMBERS.some((pattern) => pattern.test(number))) {
     return false;
   }
   if (number === digits) {
@@ -43,7 +49,7 @@ function hasPhoneShape(value: string): boolean {
     );
   }
   const groupCount = number.split(/\D/).filter(Boolean).length;
-  return digits.length / groupCount >= MIN_MEAN_GROUP_LENGTH && !CODE_AND_COUNT.test(number);
+  return digits.length / groupCount >= MIN_MEAN_GROUP_LENGTH;
 }
 
 export const labeledPhoneRecognizer = createPatternRecognizer({

@@ -5,6 +5,7 @@ import { cjkAddressRecognizer } from './cjkAddress';
 import { emailRecognizer } from './email';
 import { ibanRecognizer } from './iban';
 import { labeledAccountRecognizer, labeledIdNumberRecognizer } from './labeledNumber';
+import { longNumberRecognizer } from './longNumber';
 import { mrzRecognizer } from './mrz';
 import { nationalNumberRecognizer } from './nationalNumber';
 import { paymentCardRecognizer } from './paymentCard';
@@ -28,6 +29,7 @@ const RECOGNIZERS: Recognizer[] = [
   cjkAddressRecognizer,
   unexplainedNumberRecognizer,
   unlabeledPhoneRecognizer,
+  longNumberRecognizer,
 ];
 
 /** The spans of every recognizer, in order of precedence. They may overlap. */

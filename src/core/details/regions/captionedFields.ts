@@ -29,7 +29,7 @@ interface Caption {
 }
 
 const MAX_ADDRESS_COUNT = 8;
-const MAX_ADDRESS_LINE_COUNT = 4;
+const MAX_ADDRESS_LINE_COUNT = 5;
 /** In line heights. */
 const MAX_GAP_BELOW = 1.2;
 const MAX_GAP_BESIDE = 5;
@@ -73,6 +73,12 @@ function findValueLine(page: IdentityPage, { category, line, box }: Caption) {
   );
 }
 
+/** True when `line` is the value of another field, whose caption is on its left. */
+function hasCaptionBeside({ layout, labels }: IdentityPage, line: LayoutLine, caption: Caption) {
+  const left = layout.neighbors.findLeft(line);
+  return left && findOverlappingSpans(labels, left).some(({ kind }) => kind !== caption.category);
+}
+
 function findAddressField(page: IdentityPage, caption: Caption): Detail[] {
   const rest = { start: caption.end, end: caption.line.end };
   const restText = getSpanText(page.layout.text, rest);
@@ -89,6 +95,7 @@ function findAddressField(page: IdentityPage, caption: Caption): Detail[] {
     valueSpans.length < MAX_ADDRESS_LINE_COUNT &&
     canHoldValue(page, line, 'address')
   ) {
+    if (valueSpans.length > 0 && hasCaptionBeside(page, line, caption)) break;
     valueSpans.push(line);
     line = findLineBelow(page, line);
   }

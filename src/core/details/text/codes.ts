@@ -5,7 +5,7 @@
 const DIGIT_GROUP = String.raw`(?:[A-Z]{1,12}|(?<![A-Za-z])[A-Za-z]{1,4})?\d[A-Za-z\d]{0,40}`;
 const LETTER_GROUP = '[A-Z]{1,3}';
 const SEPARATOR = '(?: ?[./-] ?| )';
-const PREFIX = `(?:(?<![A-Za-z])(?!N[OR]\\b)${LETTER_GROUP}[ ./-]){0,2}`;
+const PREFIX = `(?:(?<![A-Za-z])(?!N[OR]\\b)(?:${LETTER_GROUP}[ ./-]){1,2})?`;
 const NEXT_GROUP = `${SEPARATOR}(?:[A-Za-z]?${LETTER_GROUP}${SEPARATOR})?${DIGIT_GROUP}`;
 const SUFFIX = String.raw`(?:[ -][A-Z](?![\w']| [a-z]))?`;
 

@@ -16,8 +16,14 @@ export const STOP_WORDS: Vocabulary = {
 
 /** Words that end an address even on a line of their own. */
 export const SALUTATIONS: Vocabulary = {
-  en: 'mr, mrs, ms, miss, dear, hello, hi, please, thanks, thank, regards, sincerely, yours',
-  other: 'herr, herrn, frau, mme, madame, monsieur, sra',
+  en: 'dear, hello, hi, please, thanks, thank, regards, sincerely, yours',
+};
+
+/** What stands before the name at the head of a postal address. */
+export const ADDRESSEE_PREFIXES: Vocabulary = {
+  honorifics: `mr, mrs, ms, miss, mx, herr, herrn, frau, mme, mlle, madame, monsieur, sra, dhr, mevr,
+    sayın`,
+  headings: 'to, attn, bill to, billed to, ship to, sold to, deliver to, invoice to, service to',
 };
 
 /** Words that take a number without naming a street: "Chapter 12", "March 2021". */

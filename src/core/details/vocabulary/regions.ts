@@ -30,8 +30,9 @@ export const POSTAL_CODE_FORMATS: Record<string, string> = {
   brazil: String.raw`CEP \d{5}-\d{3}`,
   canada: String.raw`[A-Z]\d[A-Z] ?\d[A-Z]\d`,
   canadaAfterProvince: String.raw`(?:${CANADIAN_PROVINCE}) ?[A-Z][\dO][A-Z] ?[\dO][A-Z][\dO]`,
-  netherlands: String.raw`^[1-9]\d{3} ?[A-Z]{2} ?[A-Z][a-z]{2,30}`,
+  ireland: String.raw`[AC-FHKNPRTV-Y]\d[\dW] [AC-FHKNPRTV-Y][\dAC-FHKNPRTV-Y]{2}\d$`,
+  netherlands: String.raw`^[1-9]\d{3} ?[A-Z]{2}(?: ?[A-Z][a-z]{2,30}| [A-Z]{4,30}$)`,
   unitedKingdom: String.raw`${BRITISH_DISTRICT} [\dO]${BRITISH_UNIT}`,
   unitedKingdomAfterTown: String.raw`^[A-Za-z ]{3,30} ${BRITISH_DISTRICT}\d${BRITISH_UNIT}$`,
-  unitedStates: String.raw`(?!^ID)(?:${US_STATE}) \d{5}(?:-\d{4})?`,
+  unitedStates: String.raw`(?!^ID)(?:${US_STATE}|USA) \d{5}(?:-\d{4})?`,
 };

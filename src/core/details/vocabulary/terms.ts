@@ -10,3 +10,8 @@ export function listTerms(vocabulary: Vocabulary): string[] {
 export function createTermSet(vocabulary: Vocabulary): Set<string> {
   return new Set(listTerms(vocabulary).map(foldCharacters));
 }
+
+/** A group that matches any folded term. The terms must hold no regular-expression signs. */
+export function createTermPattern(vocabulary: Vocabulary): string {
+  return `(?:${Array.from(createTermSet(vocabulary)).join('|')})`;
+}

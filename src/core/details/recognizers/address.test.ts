@@ -1,0 +1,40 @@
+import { describe, it } from 'vitest';
+import { expectMarkedDetails, expectNoDetails } from '../../../../test/helpers/details';
+
+describe('addressRecognizer', () => {
+  it.each([
+    'Ms Imogen Hale\n[Flat 3, Orchard House\n27 The Ridings\nLittle Marlow\nSL7 3RS]\nDear Ms Hale',
+    'Meet me at [742 Alder Terrace, Springfield, OR 97403] tomorrow.',
+    'Visit [12 High Street]. Doors open early.',
+    '[4567MAINSTREET\nBUFFALO,NY14201]',
+    '[PO Box 1142, Boise, ID 83702]',
+    '[14 Kings Meadow\nReading\nRG1 3EH]',
+    '[123 ANY WYND\nTORONTO,ON,MOM OM0]',
+    'Jan Berg\n[Lindenstraße 5\n10115 Berlin\nDeutschland]\nRechnung',
+    '[Hauptstr. 5, 10115 Berlin]',
+    '[LindenstraBe 5]',
+    '[Im Feld 4\n8400 Winterthur]',
+    '[14 bis place du Marché\n69003 LYON CEDEX 03]',
+    '[9 rue des lilas]',
+    '[Calle Mayor, 15, 3º B\n28013 Madrid]',
+    '[Via Garibaldi, 8\n20121 Milano]',
+    '[ul. Długa 5/7\n00-238 Warszawa]',
+    '[Keizersgracht 123\n1015 CJ Amsterdam]',
+    '[Atatürk Mah. Gül Sok. No: 12 Kadıköy/İstanbul]',
+    'She lives at [Kalda 18, Tartu] with her son.',
+    'Address: [Rose Cottage, Little Snoring]',
+    'my address is [12 high street, leeds ls1 4ab] thanks',
+    'Wait at [the corner of Elm and Fifth].',
+    '[12 High Street\nLeeds]\n0113 496 0753',
+  ])('marks %j', (markedText) => expectMarkedDetails('address', markedText));
+
+  it.each([
+    'See Chapter 12 on Page 340.',
+    'The Wall Street Journal reported it.',
+    'We met in Paris 2024.',
+    '2 Hard Drive 500GB',
+    '1 Flat White',
+    'He worked abroad 12 times.',
+    'Email address: Unknown',
+  ])('ignores %j', expectNoDetails);
+});
