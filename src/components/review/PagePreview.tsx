@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
-import { LoadingState, StoredImage } from '@/components/ui';
+import { PageViewer } from '@/components/viewer/PageViewer';
+import { LoadingState } from '@/components/ui';
 import { getPageSide, type Draft, type DraftPage } from '@/core/capture';
-import { getPageLabel } from '@/i18n/getPageLabel';
 
 interface PagePreviewProps {
   draft: Draft;
@@ -10,14 +10,14 @@ interface PagePreviewProps {
   onSelect: (index: number) => void;
 }
 
-export function PagePreview({ draft, page, isBusy }: PagePreviewProps) {
+export function PagePreview({ draft: { pages, mode }, page, isBusy, onSelect }: PagePreviewProps) {
   return (
     <View style={styles.preview}>
-      <StoredImage
-        path={page.processedPath}
-        contentFit="contain"
-        accessibilityLabel={getPageLabel(page.index, getPageSide(draft.mode, page.index))}
-        style={styles.preview}
+      <PageViewer
+        pages={pages.map((draftPage, index) => ({ ...draftPage, side: getPageSide(mode, index) }))}
+        pageIndex={page.index}
+        imagePath={page.processedPath}
+        onPageChange={onSelect}
       />
       {isBusy && (
         <View style={StyleSheet.absoluteFill}>

@@ -103,7 +103,7 @@ export function SortablePageStrip({
           ))}
         </Animated.ScrollView>
         {drag && (
-          <Animated.View style={[styles.slot, styles.floating, draggedStyle]}>
+          <Animated.View testID="dragged-page" style={[styles.slot, styles.floating, draggedStyle]}>
             <StoredImage
               path={drag.page.thumbnailPath}
               contentFit="contain"

@@ -14,11 +14,24 @@ export async function choosePhotos(page, button, photos) {
   );
 }
 
-export function openCapture(page, mode) {
-  return page
-    .getByRole('button', { name: new RegExp(`^${MODE_LABELS[mode]}\\b`) })
-    .first()
-    .click();
+export const openCapture = (page, mode) =>
+  page.getByRole('button', { name: new RegExp(`^${MODE_LABELS[mode]} \\D`) }).click();
+
+export const getThumbnails = (page) => page.getByRole('radio', { name: /^(Page \d+|Front|Back)$/ });
+
+/** The image of the page that Review or Scan Detail shows. */
+export const getPageImage = (page) =>
+  page.getByTestId('page-viewer').filter({ visible: true }).locator('img').last();
+
+export const getPageAspectRatio = (page) =>
+  getPageImage(page).evaluate((image) => image.naturalWidth / image.naturalHeight);
+
+/** Leaves the app no free storage until the returned function is called. */
+export async function fillStorage(page) {
+  const session = await page.context().newCDPSession(page);
+  const { origin } = new URL(page.url());
+  await session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  return () => session.send('Storage.overrideQuotaForOrigin', { origin });
 }
 
 /** Goes from Home to Review, and waits until every photo is processed. */
