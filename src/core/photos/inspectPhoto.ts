@@ -4,7 +4,7 @@ import type { PhotoFormat } from './types';
 
 export const MAX_PHOTO_MEGAPIXELS = 200;
 
-export type PhotoProblem = 'empty' | 'unsupported' | 'tooLarge' | 'damaged';
+export type PhotoProblem = 'empty' | 'unsupported' | 'tooLarge' | 'truncated';
 
 function readHeader(bytes: Uint8Array): ImageMeta | null {
   try {
@@ -26,6 +26,6 @@ export function inspectPhoto(
   const header = readHeader(bytes);
   if (!header || !isPhotoFormat(header.type)) return { problem: 'unsupported' };
   if (header.width * header.height > MAX_PHOTO_MEGAPIXELS * 1e6) return { problem: 'tooLarge' };
-  if (!COMPLETENESS_CHECKS[header.type](bytes)) return { problem: 'damaged' };
+  if (!COMPLETENESS_CHECKS[header.type](bytes)) return { problem: 'truncated' };
   return { format: header.type };
 }

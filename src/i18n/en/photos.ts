@@ -6,6 +6,6 @@ export const photos = {
     `“${name}” is not a photo that Inkveil can open. Use JPEG, PNG, WebP or HEIC.`,
   tooLarge: (name: string) =>
     `“${name}” is too large. The limit is ${MAX_PHOTO_MEGAPIXELS} megapixels.`,
-  damaged: (name: string) => `“${name}” is damaged or incomplete.`,
-  unreadable: (name: string) => `“${name}” could not be read. Try choosing it again.`,
+  truncated: (name: string) => `“${name}” is incomplete. Copy or download it again.`,
+  unreadable: (name: string) => `“${name}” could not be opened. It may be damaged.`,
 };

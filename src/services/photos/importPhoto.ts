@@ -1,5 +1,5 @@
-import { UserFacingError } from '@/core/errors';
-import { inspectPhoto, type PhotoFile } from '@/core/photos';
+import { isStorageFullError, UserFacingError } from '@/core/errors';
+import { inspectPhoto } from '@/core/photos';
 import { messages } from '@/i18n';
 import type { ImportedPhoto, ImportOptions } from '@/imaging/photos';
 import { readLocalUri } from '@/platform/readLocalUri';
@@ -11,22 +11,22 @@ export interface PhotoSource {
   name: string;
 }
 
-async function readPhotoFile({ uri, name }: PhotoSource): Promise<PhotoFile> {
-  const bytes = await readLocalUri(uri).catch((cause: unknown) => {
-    throw new UserFacingError(messages.photos.unreadable(name), { cause });
-  });
-  const inspection = inspectPhoto(bytes);
-  if ('problem' in inspection) throw new UserFacingError(messages.photos[inspection.problem](name));
-  return { uri, bytes, format: inspection.format };
-}
-
 /** Makes a page from a photo. A file that cannot be used throws a `UserFacingError` that names it. */
-export function importPhoto(source: PhotoSource, options: ImportOptions): Promise<ImportedPhoto> {
+export function importPhoto(
+  { uri, name }: PhotoSource,
+  options: ImportOptions,
+): Promise<ImportedPhoto> {
+  function throwUnreadable(cause: unknown): never {
+    // On phones, decoding writes to the cache. The caller keeps the photo and retries a full disk.
+    if (isStorageFullError(cause)) throw cause;
+    throw new UserFacingError(messages.photos.unreadable(name), { cause });
+  }
   return queuePhotoTask(async ({ decodePhoto, processPhoto }) => {
-    const file = await readPhotoFile(source);
-    const photo = await decodePhoto(file).catch((cause: unknown) => {
-      throw new UserFacingError(messages.photos.damaged(source.name), { cause });
-    });
+    const bytes = await readLocalUri(uri).catch(throwUnreadable);
+    const inspection = inspectPhoto(bytes);
+    if ('problem' in inspection)
+      throw new UserFacingError(messages.photos[inspection.problem](name));
+    const photo = await decodePhoto({ uri, bytes, ...inspection }).catch(throwUnreadable);
     return processPhoto(photo, options);
   });
 }
