@@ -8,8 +8,20 @@ type DraftRow = StoredRow<Omit<Draft, 'pages'>>;
 export interface DraftSummary extends Pick<Draft, 'id' | 'mode' | 'scanId' | 'createdAt'> {
   scanTitle: string | null;
   pageCount: number;
-  thumbnailPath: string;
+  previewPath: string;
 }
+
+const UNSAVED_DRAFTS_SQL = `
+  SELECT drafts.id, drafts.mode, drafts.scanId, drafts.createdAt, scans.title AS scanTitle,
+    (SELECT count(*) FROM draft_pages WHERE draftId = drafts.id)
+      + (SELECT count(*) FROM draft_photos WHERE draftId = drafts.id AND replacedPageId IS NULL)
+      AS pageCount,
+    coalesce(
+      (SELECT thumbnailPath FROM draft_pages WHERE draftId = drafts.id AND "index" = 0),
+      (SELECT path FROM draft_photos WHERE draftId = drafts.id ORDER BY rowid)
+    ) AS previewPath
+  FROM drafts LEFT JOIN scans ON scans.id = drafts.scanId
+  WHERE drafts.hasChanges AND previewPath IS NOT NULL`;
 
 function parseDraftPageRow(row: StoredRow<DraftPage>): DraftPage {
   return {
@@ -37,15 +49,7 @@ export async function findDraftIdOfScan(reader: SqlReader, scanId: string): Prom
 
 /** Drafts that hold unsaved work, newest first. */
 export function listUnsavedDrafts(reader: SqlReader): Promise<DraftSummary[]> {
-  return reader.getAll(`
-    SELECT drafts.id, drafts.mode, drafts.scanId, drafts.createdAt, scans.title AS scanTitle,
-      firstPage.thumbnailPath,
-      (SELECT count(*) FROM draft_pages WHERE draftId = drafts.id) AS pageCount
-    FROM drafts
-    JOIN draft_pages AS firstPage ON firstPage.draftId = drafts.id AND firstPage."index" = 0
-    LEFT JOIN scans ON scans.id = drafts.scanId
-    WHERE drafts.hasChanges
-    ORDER BY drafts.createdAt DESC`);
+  return reader.getAll(`${UNSAVED_DRAFTS_SQL} ORDER BY drafts.createdAt DESC`);
 }
 
 export async function insertDraft(tx: Transaction, { pages, ...row }: Draft): Promise<void> {
@@ -63,9 +67,7 @@ export async function deleteDraft(tx: Transaction, draftId: string): Promise<voi
 
 /** Deletes every draft that `listUnsavedDrafts` omits. */
 export async function deleteUnusedDrafts(tx: Transaction): Promise<void> {
-  await tx.run(
-    'DELETE FROM drafts WHERE NOT hasChanges OR id NOT IN (SELECT draftId FROM draft_pages)',
-  );
+  await tx.run(`DELETE FROM drafts WHERE id NOT IN (SELECT id FROM (${UNSAVED_DRAFTS_SQL}))`);
 }
 
 export function insertDraftPages(tx: Transaction, pages: DraftPage[]): Promise<void> {

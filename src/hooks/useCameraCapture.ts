@@ -27,10 +27,10 @@ export function useCameraCapture(camera: CameraDevice | null, flow: CaptureFlow)
   const lastSignature = usePhotoSignature(lastPage?.originalPath);
 
   const shutter = useMutation({
-    mutationFn: (device: CameraDevice) => device.takePhoto(),
-    onSuccess(uri) {
+    async mutationFn(device: CameraDevice) {
+      const uri = await device.takePhoto();
       playHaptic('impact');
-      flow.addCameraPhoto(uri);
+      await flow.addCameraPhoto(uri);
     },
     onError: showErrorToast,
   });

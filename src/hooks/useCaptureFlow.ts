@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { getPageSide, isMultiPageMode, PAGE_LIMITS, type Draft } from '@/core/capture';
 import { getPageLabel } from '@/i18n/getPageLabel';
-import { enqueuePhotos } from '@/store/photoQueueStore';
+import { enqueueCameraPhoto } from '@/store/photoQueueStore';
 import { confirmSkipBackSide } from './confirmSkipBackSide';
 import { useDraftGuard } from './useDraftGuard';
 import { useDraftPageCount } from './useDraftPageCount';
@@ -44,8 +44,9 @@ export function useCaptureFlow({ draft, replacedPageId, isOpenedFromReview }: Ca
     isRetake: replacedPage !== undefined,
     isPicking: photoImport.isPending,
     finish: () => openReview(),
-    addCameraPhoto(uri: string) {
-      enqueuePhotos(draft.id, [{ uri, name: getPageLabel(pageIndex, side) }], replacedPage?.id);
+    async addCameraPhoto(uri: string) {
+      const source = { uri, name: getPageLabel(pageIndex, side) };
+      await enqueueCameraPhoto(draft.id, source, replacedPage?.id);
       if (remainingCount <= 1) openReview();
     },
     addPickedPhotos() {

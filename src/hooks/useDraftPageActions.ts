@@ -4,11 +4,11 @@ import { messages } from '@/i18n';
 import { adjustDraftPages, moveDraftPage, removeDraftPage } from '@/services/drafts';
 import type { AppStorage } from '@/services/storage';
 import { requestConfirmation } from '@/store/confirmationStore';
-import { invalidateStorageQueries } from '@/store/queryClient';
+import { refetchDraft } from '@/store/draftQuery';
 import { useStorageMutation } from './useStorageMutation';
 
 // An action stays pending until the draft has reloaded, so the next one starts from its result.
-const MUTATION_OPTIONS = { onSuccess: invalidateStorageQueries };
+const MUTATION_OPTIONS = { onSuccess: refetchDraft };
 
 function rotatePage(storage: AppStorage, { id, draftId, corners }: DraftPage): Promise<void> {
   const changes = { corners: rotateCorners(corners, 1), orientationLocked: true };

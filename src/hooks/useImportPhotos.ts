@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { PAGE_LIMITS, type Draft } from '@/core/capture';
 import { pickDraftPhotos } from '@/services/drafts';
-import { enqueuePhotos } from '@/store/photoQueueStore';
+import { enqueuePickedPhotos } from '@/store/photoQueueStore';
 import { showErrorToast } from '@/store/toastStore';
 import { useDraftPageCount } from './useDraftPageCount';
 
@@ -11,7 +11,7 @@ export function useImportPhotos(draft: Draft) {
   return useMutation({
     async mutationFn({ replacedPageId }: { replacedPageId?: string }) {
       const sources = await pickDraftPhotos(draft.mode, replacedPageId ? 1 : remainingCount);
-      enqueuePhotos(draft.id, sources, replacedPageId);
+      enqueuePickedPhotos(draft.id, sources, replacedPageId);
       return sources.length;
     },
     onError: showErrorToast,

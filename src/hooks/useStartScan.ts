@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ScanMode } from '@/core/model';
 import { createDraft, pickDraftPhotos } from '@/services/drafts';
-import { enqueuePhotos } from '@/store/photoQueueStore';
+import { enqueuePickedPhotos } from '@/store/photoQueueStore';
 import { useStorageMutation } from './useStorageMutation';
 
 /** Starts a new scan. An unfinished scan is a draft of its own, so it is left as it is. */
@@ -15,12 +15,14 @@ export function useStartScan() {
     const sources = await pickDraftPhotos(mode);
     if (sources.length === 0) return;
     const draftId = await createDraft(storage, mode);
-    enqueuePhotos(draftId, sources);
+    enqueuePickedPhotos(draftId, sources);
     router.navigate({ pathname: '/review', params: { draftId } });
   });
 
   return {
-    startCapture: (mode: ScanMode) => capture.mutate(mode),
+    startCapture(mode: ScanMode) {
+      if (!capture.isPending) capture.mutate(mode);
+    },
     startImport: (mode: ScanMode) => photoImport.mutate(mode),
   };
 }

@@ -1,5 +1,6 @@
 import { Camera, CameraView, type CameraCapturedPicture } from 'expo-camera';
 import pLimit from 'p-limit';
+import pTimeout from 'p-timeout';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Dimensions, useWindowDimensions } from 'react-native';
 import { fitSize, type QuarterTurns, type Size } from '@/core/geometry';
@@ -18,6 +19,10 @@ const PORTRAIT_TURNS_BY_EXIF_ORIENTATION: Partial<Record<number, QuarterTurns>> 
   8: 2,
   3: 3,
 };
+// skipProcessing keeps Android from decoding the still; its EXIF orientation is applied on import.
+const PICTURE_OPTIONS = { exif: true, skipProcessing: true, shutterSound: false };
+/** Android never settles a capture that is requested while the camera is being rebound. */
+const CAPTURE_TIMEOUT_MS = 15_000;
 
 function isLandscape({ width, height }: Size): boolean {
   return width > height;
@@ -33,10 +38,11 @@ function getPreviewTurns(picture: CameraCapturedPicture): QuarterTurns {
 function createCameraDevice(view: CameraView): CameraDevice {
   // A capture that overlaps another one throws.
   const enqueue = pLimit(1);
-  // skipProcessing keeps Android from decoding the still; its EXIF orientation is applied on import.
   const takePicture = (quality: number) =>
     enqueue(() =>
-      view.takePictureAsync({ quality, exif: true, skipProcessing: true, shutterSound: false }),
+      pTimeout(view.takePictureAsync({ ...PICTURE_OPTIONS, quality }), {
+        milliseconds: CAPTURE_TIMEOUT_MS,
+      }),
     );
   return {
     hasTorch: true,

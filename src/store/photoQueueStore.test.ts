@@ -1,12 +1,14 @@
 import { resolveObjectURL } from 'node:buffer';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { getDraft } from '@/db/drafts';
-import { createDraft } from '@/services/drafts';
+import { getDraft, listUnsavedDrafts } from '@/db/drafts';
+import { createDraft, storeDraftPhoto } from '@/services/drafts';
 import { createPhotoSource, getSmallPhoto } from '../../test/helpers/seedDraft';
 import { createTestStorage } from '../../test/helpers/storage';
 import {
   cancelPhotoQueue,
-  enqueuePhotos,
+  enqueueCameraPhoto,
+  restorePhotoQueue,
+  enqueuePickedPhotos,
   getPhotoQueue,
   processPhotoQueue,
 } from './photoQueueStore';
@@ -34,14 +36,14 @@ const countPages = async () => (await getDraft(storage.database, draftId)).pages
 const countTemporaryFiles = () => sources.filter(({ uri }) => resolveObjectURL(uri)).length;
 
 it('removes each temporary file once its page is stored', async () => {
-  enqueuePhotos(draftId, sources);
+  enqueuePickedPhotos(draftId, sources);
   await waitUntilIdle();
   expect(await countPages()).toBe(2);
   expect(countTemporaryFiles()).toBe(0);
 });
 
 it('names a bad file and continues with the rest', async () => {
-  enqueuePhotos(draftId, [createPhotoSource('text', 'notes.jpg'), ...sources]);
+  enqueuePickedPhotos(draftId, [createPhotoSource('text', 'notes.jpg'), ...sources]);
   await waitUntilIdle();
   expect(getPhotoQueue(draftId).rejections).toEqual([expect.stringContaining('notes.jpg')]);
   expect(await countPages()).toBe(2);
@@ -49,24 +51,59 @@ it('names a bad file and continues with the rest', async () => {
 
 it('keeps the finished pages when it is cancelled', async () => {
   storage.database.addCommitListener(() => cancelPhotoQueue(draftId));
-  enqueuePhotos(draftId, sources);
+  enqueuePickedPhotos(draftId, sources);
   await waitUntilIdle();
   expect(await countPages()).toBe(1);
   expect(countTemporaryFiles()).toBe(0);
 });
 
 it('accepts a photo straight after a cancellation', async () => {
-  enqueuePhotos(draftId, [sources[0]]);
+  enqueuePickedPhotos(draftId, [sources[0]]);
   cancelPhotoQueue(draftId);
-  enqueuePhotos(draftId, [sources[1]]);
+  enqueuePickedPhotos(draftId, [sources[1]]);
   await waitUntilIdle();
   expect(await countPages()).toBe(1);
+});
+
+describe('a camera photo', () => {
+  const storeUnprocessedPhoto = () =>
+    storeDraftPhoto(storage, { draftId, pageId: 'page', source: sources[0] });
+
+  it('leaves only the files of its page', async () => {
+    await enqueueCameraPhoto(draftId, sources[0]);
+    await waitUntilIdle();
+    expect(await storage.files.listPaths()).toHaveLength(3);
+    expect(resolveObjectURL(sources[0].uri)).toBeUndefined();
+  });
+
+  it('still becomes a page when storing it fails', async () => {
+    storage.faults.failWrite(0);
+    await enqueueCameraPhoto(draftId, sources[0]);
+    await waitUntilIdle();
+    expect(await countPages()).toBe(1);
+  });
+
+  it('counts as unsaved work before it is processed', async () => {
+    await storeUnprocessedPhoto();
+    await createDraft(storage, 'receipt');
+    expect(await listUnsavedDrafts(storage.database)).toMatchObject([
+      { id: draftId, pageCount: 1 },
+    ]);
+  });
+
+  it('becomes one page when the draft is resumed', async () => {
+    await storeUnprocessedPhoto();
+    await Promise.all([restorePhotoQueue(draftId), restorePhotoQueue(draftId)]);
+    await waitUntilIdle();
+    expect(await listUnsavedDrafts(storage.database)).toMatchObject([{ pageCount: 1 }]);
+    expect(await countPages()).toBe(1);
+  });
 });
 
 describe('when storage is full', () => {
   beforeEach(async () => {
     storage.faults.failWrite(0);
-    enqueuePhotos(draftId, sources);
+    enqueuePickedPhotos(draftId, sources);
     await waitUntilIdle();
   });
 

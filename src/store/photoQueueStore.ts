@@ -2,10 +2,15 @@ import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { isStorageFullError, UserFacingError } from '@/core/errors';
 import { messages } from '@/i18n';
-import { removeTemporaryPhoto } from '@/platform/removeTemporaryPhoto';
-import { addDraftPhoto, type DraftPhoto } from '@/services/drafts';
+import {
+  addDraftPhoto,
+  listStoredPhotos,
+  releaseDraftPhoto,
+  storeDraftPhoto,
+  type DraftPhoto,
+} from '@/services/drafts';
 import type { PhotoSource } from '@/services/photos';
-import { invalidateStorageQueries } from './queryClient';
+import { refetchDraft } from './draftQuery';
 import { getStorage } from './servicesStore';
 
 /** The captured and picked photos of one draft that are not pages yet. */
@@ -43,9 +48,15 @@ function updateQueue(draftId: string, changes: Partial<PhotoQueue>): void {
   usePhotoQueueStore.setState({ [draftId]: { ...getPhotoQueue(draftId), ...changes } });
 }
 
-function dequeuePhoto({ draftId, source }: DraftPhoto, rejection?: string): void {
+function releasePhoto(photo: DraftPhoto): void {
+  // A stored photo that cannot be removed now is removed with its draft.
+  releaseDraftPhoto(getStorage(), photo).catch(() => undefined);
+}
+
+function dequeuePhoto(photo: DraftPhoto, rejection?: string): void {
+  const { draftId } = photo;
   const { photos, completedCount, rejections } = getPhotoQueue(draftId);
-  removeTemporaryPhoto(source.uri);
+  releasePhoto(photo);
   updateQueue(draftId, {
     photos: photos.slice(1),
     completedCount: photos.length > 1 ? completedCount + 1 : 0,
@@ -57,7 +68,7 @@ async function processPhoto(photo: DraftPhoto, signal: AbortSignal): Promise<voi
   try {
     await addDraftPhoto(getStorage(), photo, { signal });
     // The page is on screen before the photo leaves the queue, so the page counter never dips.
-    await invalidateStorageQueries();
+    await refetchDraft();
     if (!signal.aborted) dequeuePhoto(photo);
   } catch (error) {
     if (signal.aborted) return;
@@ -82,7 +93,12 @@ export async function processPhotoQueue(draftId: string): Promise<void> {
   updateQueue(draftId, { controller: null });
 }
 
-export function enqueuePhotos(
+function appendPhotos(draftId: string, photos: DraftPhoto[]): void {
+  updateQueue(draftId, { photos: [...getPhotoQueue(draftId).photos, ...photos] });
+  void processPhotoQueue(draftId);
+}
+
+export function enqueuePickedPhotos(
   draftId: string,
   sources: PhotoSource[],
   replacedPageId?: string,
@@ -93,15 +109,31 @@ export function enqueuePhotos(
     source,
     replacedPageId,
   }));
-  updateQueue(draftId, { photos: [...getPhotoQueue(draftId).photos, ...photos] });
-  void processPhotoQueue(draftId);
+  appendPhotos(draftId, photos);
+}
+
+/** A camera photo exists nowhere else, so it is stored first. If that fails, it is queued as it is. */
+export async function enqueueCameraPhoto(
+  draftId: string,
+  source: PhotoSource,
+  replacedPageId?: string,
+): Promise<void> {
+  const photo = { draftId, pageId: randomUUID(), source, replacedPageId };
+  appendPhotos(draftId, [await storeDraftPhoto(getStorage(), photo).catch(() => photo)]);
+}
+
+/** Queues the camera photos that were still unprocessed when the app was last closed. */
+export async function restorePhotoQueue(draftId: string): Promise<void> {
+  if (usePhotoQueueStore.getState()[draftId]) return;
+  updateQueue(draftId, EMPTY_QUEUE);
+  appendPhotos(draftId, await listStoredPhotos(getStorage(), draftId));
 }
 
 /** Drops the queued photos. Pages that are already in the draft stay. */
 export function cancelPhotoQueue(draftId: string): void {
   const { controller, photos, rejections } = getPhotoQueue(draftId);
   controller?.abort();
-  photos.forEach(({ source }) => removeTemporaryPhoto(source.uri));
+  photos.forEach(releasePhoto);
   updateQueue(draftId, { ...EMPTY_QUEUE, rejections });
 }
 

@@ -120,6 +120,20 @@ test('Back from a saved scan leads to the tabs', async ({ page }) => {
   await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
+test('a photo survives the app being killed as soon as it is counted', async ({
+  page,
+  context,
+}) => {
+  await startCamera(page, 'document', [INVOICE]);
+  await getVisibleText(page, '1 page').waitFor();
+  await page.close();
+
+  const relaunchedPage = await context.newPage();
+  await relaunchedPage.goto('/');
+  await pressButton(relaunchedPage, 'Continue');
+  await expect(getThumbnails(relaunchedPage)).toHaveCount(1);
+});
+
 test('a photo that cannot be written stays in Review until there is space', async ({ page }) => {
   await startManualCamera(page, 'document', [INVOICE]);
   await expect(getButton(page, 'Take photo')).toBeEnabled();

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, {
   Easing,
@@ -7,20 +7,29 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { FULL_FRAME, type Box, type Quad } from '@/core/geometry';
+import { getPhotoBox } from '@/core/capture';
+import { FULL_FRAME, type Quad, type Size } from '@/core/geometry';
 import { PageOutlineLayer } from './skiaLayers';
 
 interface LiveOutlineProps {
   /** Undefined while no page is in view. */
   corners?: Quad;
-  box: Box;
+  frameSize: Size;
+  /** The size of the parent view, in which the frame is centred. */
+  bounds: Size;
   color: string;
 }
 
 const TIMING = { duration: 200, easing: Easing.out(Easing.quad) };
 
 /** The detected edges. Frames arrive a few times a second, so it animates between them. */
-export function LiveOutline({ corners, box, color }: LiveOutlineProps) {
+export function LiveOutline({
+  corners,
+  frameSize: { width, height },
+  bounds,
+  color,
+}: LiveOutlineProps) {
+  const box = useMemo(() => getPhotoBox({ width, height }, bounds), [width, height, bounds]);
   // withTiming animates a flat array, but not a nested one.
   const coordinates = useSharedValue(FULL_FRAME.flat());
   const opacity = useSharedValue(0);

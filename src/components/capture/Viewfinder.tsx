@@ -1,7 +1,6 @@
 import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PhotoQueueErrors } from '@/components/review/PhotoQueueErrors';
-import { getPhotoBox } from '@/core/capture';
 import { useCameraCapture } from '@/hooks/useCameraCapture';
 import type { CaptureFlow } from '@/hooks/useCaptureFlow';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
@@ -68,7 +67,8 @@ export function Viewfinder({ flow, onProblem }: ViewfinderProps) {
         {bounds && frameSize && (
           <LiveOutline
             corners={track.page?.corners}
-            box={getPhotoBox(frameSize, bounds)}
+            frameSize={frameSize}
+            bounds={bounds}
             color={track.status === 'captured' ? palette.success : palette.brand}
           />
         )}

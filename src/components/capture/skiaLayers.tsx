@@ -1,4 +1,4 @@
-import { lazy, Suspense, type ComponentType } from 'react';
+import { lazy, memo, Suspense, type ComponentType } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { loadSkiaModule } from '@/platform/loadSkiaModule';
 
@@ -7,7 +7,8 @@ function createSkiaLayer<Props extends object>(
   importDrawing: () => Promise<{ default: ComponentType<Props> }>,
 ) {
   const Drawing = lazy(() => loadSkiaModule(importDrawing));
-  return function SkiaLayer(props: Props) {
+  // Every render repaints the canvas, and the viewfinder renders for each camera frame.
+  return memo(function SkiaLayer(props: Props) {
     return (
       <View style={[StyleSheet.absoluteFill, styles.layer]}>
         <Suspense>
@@ -15,7 +16,7 @@ function createSkiaLayer<Props extends object>(
         </Suspense>
       </View>
     );
-  };
+  });
 }
 
 export const CountdownRingLayer = createSkiaLayer(() => import('./CountdownRing'));

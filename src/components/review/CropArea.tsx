@@ -4,6 +4,7 @@ import { StoredImage } from '@/components/ui';
 import { getPhotoBox } from '@/core/capture';
 import type { Quad, Size } from '@/core/geometry';
 import { useLayoutSize } from '@/hooks/useLayoutSize';
+import { messages } from '@/i18n';
 import { CropFrame } from './CropFrame';
 
 interface CropAreaProps {
@@ -25,6 +26,7 @@ export function CropArea({ originalPath, corners, onChange }: CropAreaProps) {
     <View onLayout={onLayout} style={styles.area}>
       <StoredImage
         path={originalPath}
+        accessibilityLabel={messages.review.crop.photo}
         contentFit="contain"
         onLoad={({ source }) => setPhotoSize((size) => size ?? source)}
         style={[

@@ -7,6 +7,7 @@ import { isBackSideMissing, PAGE_LIMITS, type Draft, type DraftPage } from '@/co
 import { useDraftPageActions } from '@/hooks/useDraftPageActions';
 import { useDraftPageCount } from '@/hooks/useDraftPageCount';
 import { useImportPhotos } from '@/hooks/useImportPhotos';
+import { usePageSelection } from '@/hooks/usePageSelection';
 import { useSaveDraft } from '@/hooks/useSaveDraft';
 import { messages } from '@/i18n';
 import { usePhotoQueue } from '@/store/photoQueueStore';
@@ -28,7 +29,7 @@ interface DraftReviewProps {
 
 export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
   const palette = usePalette();
-  const [requestedIndex, setRequestedIndex] = useState(0);
+  const { selectedPage: page, selectPage } = usePageSelection(draft.pages);
   const [photoRequest, setPhotoRequest] = useState<{ replacedPageId?: string } | null>(null);
   const save = useSaveDraft(draft, isBackSideSkipped);
   const { rotate, move, remove } = useDraftPageActions();
@@ -36,22 +37,25 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
   const pageCount = useDraftPageCount(draft);
   const isImporting = usePhotoQueue(draft.id).controller !== null;
 
-  useEffect(() => void warmUpRecognition(), []);
+  // Loading the engines any earlier would delay the first page.
+  const hasPages = page !== undefined;
+  useEffect(() => {
+    if (hasPages) void warmUpRecognition();
+  }, [hasPages]);
 
-  const page = draft.pages.at(requestedIndex) ?? draft.pages.at(-1);
   const requestNewPage = () => setPhotoRequest({});
   const requestRetake = () => setPhotoRequest({ replacedPageId: page?.id });
 
   async function handleMove(movedPage: DraftPage, toIndex: number) {
-    const onSuccess = () => setRequestedIndex(toIndex);
-    await Promise.allSettled([move.mutateAsync({ page: movedPage, toIndex }, { onSuccess })]);
+    selectPage(toIndex, movedPage.id);
+    await Promise.allSettled([move.mutateAsync({ page: movedPage, toIndex })]);
   }
 
   function handleSourceSelect(source: 'camera' | 'photos') {
     const replacedPageId = photoRequest?.replacedPageId;
     setPhotoRequest(null);
     // The first added page becomes the selected one when it arrives.
-    if (!replacedPageId) setRequestedIndex(draft.pages.length);
+    if (!replacedPageId) selectPage(draft.pages.length);
     if (source === 'photos') {
       photoImport.mutate({ replacedPageId });
     } else {
@@ -82,12 +86,7 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
           onAddBackSide={requestNewPage}
         />
         {page ? (
-          <PagePreview
-            draft={draft}
-            page={page}
-            isBusy={rotate.isPending}
-            onSelect={setRequestedIndex}
-          />
+          <PagePreview draft={draft} page={page} isBusy={rotate.isPending} onSelect={selectPage} />
         ) : (
           <EmptyDraft draftId={draft.id} onAddPage={requestNewPage} />
         )}
@@ -104,7 +103,7 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
           <SortablePageStrip
             draft={draft}
             selectedIndex={page.index}
-            onSelect={setRequestedIndex}
+            onSelect={selectPage}
             onMove={handleMove}
           />
           {pageCount < PAGE_LIMITS[draft.mode] && <AddPageTile onPress={requestNewPage} />}

@@ -39,7 +39,7 @@ function DraftCard({ draft }: DraftCardProps) {
     <Card style={{ borderColor: palette.warning }}>
       <View style={styles.row}>
         <StoredImage
-          path={draft.thumbnailPath}
+          path={draft.previewPath}
           contentFit="contain"
           style={[styles.thumbnail, { backgroundColor: palette.control }]}
         />

@@ -23,6 +23,8 @@ interface SortablePageStripProps {
 interface SlotProps extends PropsWithChildren {
   index: number;
   isDragged: boolean;
+  /** A browser cancels a drag as soon as the same touch could scroll. */
+  blocksScrolling: boolean;
 }
 
 const STRIP_HEIGHT = THUMBNAIL_SIZE.height + 16;
@@ -61,6 +63,7 @@ export function SortablePageStrip({
     transform: [{ translateX: pointerX.get() - SLOT_WIDTH / 2 }, { scale: DRAGGED_SCALE }],
   }));
 
+  const contentWidth = pages.length * SLOT_WIDTH;
   const displayedPages = drag ? movePage(pages, drag.page.id, drag.toIndex) : pages;
   const lastVisibleIndex = firstVisibleIndex + viewportWidth / SLOT_WIDTH;
   // The dragged thumbnail stays mounted, because it is the target of the touch.
@@ -76,19 +79,20 @@ export function SortablePageStrip({
         role="radiogroup"
         aria-label={messages.review.pages}
         onLayout={({ nativeEvent }) => setViewportWidth(nativeEvent.layout.width)}
-        style={[styles.strip, { width: pages.length * SLOT_WIDTH }]}
+        style={[styles.strip, { width: contentWidth }]}
       >
         <Animated.ScrollView
           ref={scrollRef}
           horizontal
           showsHorizontalScrollIndicator={false}
-          contentContainerStyle={{ width: pages.length * SLOT_WIDTH }}
+          contentContainerStyle={{ width: contentWidth }}
         >
           {mountedPages.map((page) => (
             <Slot
               key={page.id}
               index={displayedPages.indexOf(page)}
               isDragged={page.id === drag?.page.id}
+              blocksScrolling={page.index === selectedIndex || contentWidth <= viewportWidth}
             >
               <PageThumbnail
                 path={page.thumbnailPath}
@@ -119,12 +123,19 @@ export function SortablePageStrip({
   );
 }
 
-function Slot({ index, isDragged, children }: SlotProps) {
+function Slot({ index, isDragged, blocksScrolling, children }: SlotProps) {
   const positionStyle = useAnimatedStyle(() => ({
     transform: [{ translateX: withTiming(index * SLOT_WIDTH, SLIDE_TIMING) }],
   }));
   return (
-    <Animated.View style={[styles.slot, isDragged && styles.vacated, positionStyle]}>
+    <Animated.View
+      style={[
+        styles.slot,
+        isDragged && styles.vacated,
+        blocksScrolling && styles.noScrolling,
+        positionStyle,
+      ]}
+    >
       {children}
     </Animated.View>
   );
@@ -140,6 +151,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  noScrolling: { touchAction: 'none' },
   vacated: { opacity: 0.25 },
   floating: { pointerEvents: 'none' },
   floatingImage: { ...THUMBNAIL_SIZE, borderRadius: radii.thumbnail, borderWidth: 2 },

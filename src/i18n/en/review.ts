@@ -61,6 +61,7 @@ export const review = {
   },
   crop: {
     title: 'Crop',
+    photo: 'Original photo',
     hint: 'Drag the handles to fit the page.',
     handles: {
       topLeft: 'Top left corner',

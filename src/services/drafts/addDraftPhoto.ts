@@ -1,6 +1,7 @@
 import { PAGE_LIMITS, type Draft } from '@/core/capture';
 import { throwIfAborted, UserFacingError } from '@/core/errors';
 import type { TaskOptions } from '@/core/task';
+import { deleteDraftPhoto } from '@/db/draftPhotos';
 import { deleteDraftPage, insertDraftPages } from '@/db/drafts';
 import { messages } from '@/i18n';
 import { importPhoto, type PhotoSource } from '../photos';
@@ -15,6 +16,8 @@ export interface DraftPhoto {
   source: PhotoSource;
   /** The page that this photo retakes. Without it, the new page is appended. */
   replacedPageId?: string;
+  /** True when `source` is in private storage; otherwise it is a temporary file. */
+  isStored?: boolean;
 }
 
 /** A new page looks like the page that it replaces or follows. */
@@ -47,6 +50,7 @@ export async function addDraftPhoto(
       } else if (pages.length >= PAGE_LIMITS[mode]) {
         throw new UserFacingError(messages.review.pageLimit[mode]);
       }
+      await deleteDraftPhoto(tx, pageId);
       await insertDraftPages(tx, [
         {
           ...photo.adjustments,

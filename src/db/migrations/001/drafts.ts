@@ -19,4 +19,13 @@ export const DRAFTS_SCHEMA = `
     hasChanges INTEGER NOT NULL
   ) STRICT;
   ${createFileTriggers('draft_pages', PAGE_PATH_COLUMNS)}
+
+  CREATE TABLE draft_photos (
+    pageId TEXT PRIMARY KEY,
+    draftId TEXT NOT NULL REFERENCES drafts (id) ON DELETE CASCADE,
+    path TEXT NOT NULL,
+    name TEXT NOT NULL,
+    replacedPageId TEXT
+  ) STRICT;
+  ${createFileTriggers('draft_photos', ['path'])}
 `;
