@@ -1,5 +1,5 @@
-import { CJK_CHARACTER } from '../details/text/characters';
-import { createTermSet } from '../details/vocabulary/terms';
+import { CJK_CHARACTER } from '../text/characters';
+import { createTermSet } from '../text/vocabulary';
 import { foldCharacters } from '../text/foldCharacters';
 import { HONORIFICS, NAME_SUFFIXES, SURNAME_PARTICLES } from './vocabulary/nameParts';
 

@@ -1,5 +1,6 @@
 import { findDates } from '../dates';
 import type { ScanMode } from '../model';
+import { normalizeSigns } from '../text/characters';
 import { foldCharacters } from '../text/foldCharacters';
 import { removeOverlaps } from '../text/spans';
 import { isIdentityText } from './isIdentityText';
@@ -10,7 +11,6 @@ import { findNumberedFields } from './labels/numberedFields';
 import type { PageLayout } from './layout/pageLayout';
 import { findMrzLines } from './mrz/findMrzLines';
 import { readMrzValues } from './mrz/readMrzValues';
-import { normalizeSigns } from './text/characters';
 import { maskSpans } from './text/maskSpans';
 import { findQuantities } from './text/quantities';
 import type { AnalyzedText } from './types';

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
+import { DOCUMENT_CASES } from '../../../test/fixtures/detailDocuments';
 import {
   BLOCK_PATTERNS,
   createGridPage,
   findCoveringCategory,
   isReadable,
 } from '../../../test/helpers/details';
-import { DOCUMENT_CASES } from '../../../test/fixtures/detailDocuments';
 import { normalizeBox, rotateBox, scaleBox, type Box } from '../geometry';
 import type { PageRecognition } from '../model';
 import { detectDetails } from './detectDetails';

@@ -1,6 +1,6 @@
 import { findDates, type CalendarDate } from '../dates';
 import { findDetailSpans, findHiddenWordSpans } from '../details';
-import { mergeLookalikes } from '../details/text/lookalikes';
+import { mergeLookalikes } from '../text/lookalikes';
 import { foldText } from '../text/foldText';
 import type { TextSpan } from '../text/spans';
 

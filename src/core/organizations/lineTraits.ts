@@ -1,4 +1,4 @@
-import { CJK_CHARACTER, countDigits, getAlphanumerics, hasDigit } from '../details/text/characters';
+import { CJK_CHARACTER, countDigits, getAlphanumerics, hasDigit } from '../text/characters';
 import { createTermMatcher } from '../text/termMatcher';
 import {
   BUSINESS_WORDS,

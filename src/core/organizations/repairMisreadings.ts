@@ -1,5 +1,5 @@
-import { hasLowerCase } from '../details/text/characters';
-import { listTerms } from '../details/vocabulary/terms';
+import { hasLowerCase } from '../text/characters';
+import { listTerms } from '../text/vocabulary';
 import { foldCharacters } from '../text/foldCharacters';
 import { BUSINESS_WORDS, INSTITUTION_WORDS, LEGAL_FORMS } from './vocabulary';
 

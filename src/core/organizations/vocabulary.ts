@@ -1,4 +1,4 @@
-import type { Vocabulary } from '../details/vocabulary/terms';
+import type { Vocabulary } from '../text/vocabulary';
 
 export const LEGAL_FORMS: Vocabulary = {
   en: 'inc, incorporated, corp, corporation, company, co ltd, & co, and co, ltd, limited, l l c, l l p, pllc, plc, pty ltd, pte ltd, pvt ltd, private limited',

@@ -1,5 +1,5 @@
 import { findDates, type CalendarDate } from '../dates';
-import { hasLowerCase, normalizeSigns } from '../details/text/characters';
+import { hasLowerCase, normalizeSigns } from '../text/characters';
 import { countLetters } from '../organizations';
 import { findIssueDate } from '../receipts';
 import { classifyScan } from './classifyScan';

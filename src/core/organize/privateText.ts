@@ -1,5 +1,5 @@
 import { findDetailSpans, findHiddenWordSpans } from '../details';
-import { getAlphanumerics, getDigits } from '../details/text/characters';
+import { getAlphanumerics, getDigits } from '../text/characters';
 import type { HiddenWord } from '../model';
 import { foldText } from '../text/foldText';
 

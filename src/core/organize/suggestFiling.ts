@@ -1,4 +1,4 @@
-import { hasLowerCase } from '../details/text/characters';
+import { hasLowerCase } from '../text/characters';
 import { describeScan } from './describeScan';
 import { findFittingFolder } from './findFittingFolder';
 import { MAX_TAG_LENGTH } from './limits';

@@ -1,5 +1,5 @@
 import { findDates } from '../dates';
-import { getDigits } from '../details/text/characters';
+import { getDigits } from '../text/characters';
 import { countLetters } from '../organizations';
 import { getSpanText } from '../text/spans';
 import { createTermMatcher } from '../text/termMatcher';

@@ -1,4 +1,4 @@
-import { normalizeSigns } from '../details/text/characters';
+import { normalizeSigns } from '../text/characters';
 import type { PageRecognition, ReceiptFields } from '../model';
 import { getPageText } from '../recognition';
 import { findIssueDate } from './findIssueDate';

@@ -1,5 +1,5 @@
 import { findDates } from '../dates';
-import { countDigits, hasUpperCase } from '../details/text/characters';
+import { countDigits, hasUpperCase } from '../text/characters';
 import { clamp, getMedian } from '../math';
 import type { TextBlock } from '../model';
 import {

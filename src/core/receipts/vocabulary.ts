@@ -1,4 +1,4 @@
-import type { Vocabulary } from '../details/vocabulary/terms';
+import type { Vocabulary } from '../text/vocabulary';
 
 /** What the amount on a row stands for. A row takes the first kind whose term it contains. */
 export const AMOUNT_LABELS = {

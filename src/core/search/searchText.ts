@@ -1,4 +1,4 @@
-import { CJK, normalizeSigns } from '../details/text/characters';
+import { CJK, normalizeSigns } from '../text/characters';
 import { foldText } from '../text/foldText';
 
 // Chinese and Japanese have no word spaces, so a gap is a line break or letter spacing.

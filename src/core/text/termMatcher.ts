@@ -1,4 +1,4 @@
-import { listTerms, type Vocabulary } from '../details/vocabulary/terms';
+import { listTerms, type Vocabulary } from './vocabulary';
 import { foldCharacters } from './foldCharacters';
 import { findPatternSpans, type TextSpan } from './spans';
 

@@ -1,7 +1,7 @@
 import { getSpanText } from '../../text/spans';
+import { createTermPattern } from '../../text/vocabulary';
 import type { AnalyzedText } from '../types';
 import { ADDRESSEE_PREFIXES } from '../vocabulary/commonWords';
-import { createTermPattern } from '../vocabulary/terms';
 import type { AddressSegment } from './features';
 import { isAmbiguousStreetType } from './tokens';
 

@@ -1,12 +1,12 @@
 import { states } from 'mrz';
 import { getMonthsByName } from '../../dates/monthNames';
+import { countDigits, hasDigit } from '../../text/characters';
 import { foldCharacters } from '../../text/foldCharacters';
-import { countDigits, hasDigit } from '../text/characters';
+import { createTermSet } from '../../text/vocabulary';
 import { NUMBERED_NOUNS } from '../vocabulary/commonWords';
 import { COUNTRY_NAMES, POSTAL_CODE_FORMATS } from '../vocabulary/regions';
-import { createTermSet } from '../vocabulary/terms';
 import type { Segment } from './segments';
-import { isAmbiguousStreetType, type Token, type TokenKind } from './tokens';
+import { isAmbiguousStreetType, type Token } from './tokens';
 
 /** What a segment contributes to an address. */
 export interface AddressSegment extends Segment {

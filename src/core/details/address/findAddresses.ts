@@ -1,9 +1,9 @@
 import { findPatternSpans, getSpanText, type TextSpan } from '../../text/spans';
+import { createTermSet } from '../../text/vocabulary';
 import { splitWhere } from '../splitWhere';
 import { maskSpans } from '../text/maskSpans';
 import type { AnalyzedText } from '../types';
 import { AMBIGUOUS_LABELS } from '../vocabulary/regions';
-import { createTermSet } from '../vocabulary/terms';
 import { getIntersectionPrefixLength, hasAddressLabel, isAnchor, isLocality } from './anchors';
 import { describeSegment, type AddressSegment } from './features';
 import { groupSegments } from './segments';
@@ -50,7 +50,7 @@ function findFirstIndex(analysis: AnalyzedText, block: AddressSegment[], anchorI
       (anchor.hasPostalCode || (anchor.hasPlainPostalCode && link === 'comma'));
     if (isStreet || isTown || isBuilding(segment)) firstIndex = index;
     else if (!needsStreet) break;
-    if (isStreet) needsStreet = false;
+    if (isStreet && segment.hasNumber) needsStreet = false;
   }
   return firstIndex;
 }

@@ -1,5 +1,6 @@
+import { countDigits, hasDigit, hasLowerCase, hasUpperCase, LETTERS } from '../../text/characters';
 import type { TextSpan } from '../../text/spans';
-import { countDigits, hasDigit, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
+import { createTermPattern, createTermSet } from '../../text/vocabulary';
 import { ADDRESSEE_PREFIXES, SALUTATIONS, STOP_WORDS } from '../vocabulary/commonWords';
 import {
   AMBIGUOUS_STREET_TYPES,
@@ -10,7 +11,6 @@ import {
   TRAILING_STREET_TYPES,
   UNIT_TYPES,
 } from '../vocabulary/streets';
-import { createTermPattern, createTermSet } from '../vocabulary/terms';
 
 export type TokenKind =
   | 'number'

@@ -1,7 +1,7 @@
+import { LETTERS } from '../../text/characters';
 import { foldText } from '../../text/foldText';
+import { mergeLookalikes } from '../../text/lookalikes';
 import { getMatchSpan, type TextSpan } from '../../text/spans';
-import { LETTERS } from '../text/characters';
-import { mergeLookalikes } from '../text/lookalikes';
 
 export interface Token extends TextSpan {
   foldedText: string;

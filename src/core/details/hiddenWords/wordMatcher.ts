@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import type { HiddenWord } from '../../model';
-import { CJK_CHARACTER, hasDigit, LETTERS } from '../text/characters';
+import { CJK_CHARACTER, hasDigit, LETTERS } from '../../text/characters';
 import { tokenizeText, type Token } from './tokenize';
 
 /** One or more tokens, joined. */

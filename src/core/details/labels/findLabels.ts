@@ -1,9 +1,9 @@
 import { distance } from 'fastest-levenshtein';
+import { CJK_CHARACTER, hasLowerCase, hasUpperCase, LETTERS } from '../../text/characters';
 import { foldCharacters } from '../../text/foldCharacters';
 import { getSpanText, removeOverlaps, trimSpan, type TextSpan } from '../../text/spans';
-import { CJK_CHARACTER, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
+import { listTerms } from '../../text/vocabulary';
 import { createCompactText, getCompactKey } from '../text/compactText';
-import { listTerms } from '../vocabulary/terms';
 import { LABEL_VOCABULARIES, type Label, type LabelKind } from './labelKinds';
 
 // Approximate matching by the pigeonhole principle: a term with at most k edits contains one of

@@ -1,9 +1,9 @@
 import type { Box } from '../../geometry';
+import { countDigits } from '../../text/characters';
 import { findOverlappingSpans, findSpanIndex, getSpanText, type TextSpan } from '../../text/spans';
 import { getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
 import type { LayoutLine, PageLayout } from '../layout/pageLayout';
 import { getSpanBox } from '../layout/spanBoxes';
-import { countDigits } from '../text/characters';
 import type { Label, LabelKind } from './labelKinds';
 
 /** Returns the kinds of the labels that a value belongs to. A table cell can have two. */

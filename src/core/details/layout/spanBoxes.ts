@@ -1,7 +1,7 @@
 import { clampBox, normalizeBox, padBox, uniteBoxes, type Box, type Size } from '../../geometry';
 import type { Detail } from '../../model';
+import { CJK_CHARACTER } from '../../text/characters';
 import { findOverlappingSpans, type TextSpan } from '../../text/spans';
-import { CJK_CHARACTER } from '../text/characters';
 import type { DetailSpan } from '../types';
 import { convertToPage } from './frame';
 import { UNREADABLE_TEXT } from './lines';

@@ -1,5 +1,5 @@
+import { countDigits } from '../../text/characters';
 import { findPatternSpans, getSpanText } from '../../text/spans';
-import { countDigits } from '../text/characters';
 import type { Recognizer } from '../types';
 
 // What remains of a date that was misread, cut off or printed without separators.

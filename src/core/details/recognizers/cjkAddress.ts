@@ -1,4 +1,4 @@
-import { CJK } from '../text/characters';
+import { CJK } from '../../text/characters';
 import { createPatternRecognizer } from './patternRecognizer';
 
 const NUMERAL = String.raw`[\d一二三四五六七八九十]`;

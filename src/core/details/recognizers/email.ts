@@ -1,4 +1,4 @@
-import { LETTERS } from '../text/characters';
+import { LETTERS } from '../../text/characters';
 import { createPatternRecognizer } from './patternRecognizer';
 
 const LOCAL_CHARACTER = String.raw`[${LETTERS}\d._%+'-]`;

@@ -1,6 +1,6 @@
 import { countrySpecs, isValidIBAN } from 'ibantools';
+import { countDigits, getAlphanumerics, hasDigit } from '../../text/characters';
 import type { TextSpan } from '../../text/spans';
-import { countDigits, getAlphanumerics, hasDigit } from '../text/characters';
 import type { Recognizer } from '../types';
 
 // A country code and check digits, also where the space before them was dropped: "KontoDE89".

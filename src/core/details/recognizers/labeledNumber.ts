@@ -1,4 +1,4 @@
-import { countDigits, getAlphanumerics } from '../text/characters';
+import { countDigits, getAlphanumerics } from '../../text/characters';
 import { CODE_PATTERN, YEAR_RANGE } from '../text/codes';
 import { createPatternRecognizer } from './patternRecognizer';
 

@@ -1,4 +1,4 @@
-import { getDigits } from '../text/characters';
+import { getDigits } from '../../text/characters';
 import { isProductCode, passesLuhnCheck } from '../text/checkDigits';
 import { createPatternRecognizer, isReference } from './patternRecognizer';
 

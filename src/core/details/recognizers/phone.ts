@@ -1,5 +1,5 @@
 import { isValidPhoneNumber, type CountryCode } from 'libphonenumber-js/min';
-import { countDigits, getDigits } from '../text/characters';
+import { countDigits, getDigits } from '../../text/characters';
 import { YEAR_RANGE } from '../text/codes';
 import { createPatternRecognizer, isReference } from './patternRecognizer';
 

@@ -1,5 +1,5 @@
+import { countDigits, getDigits } from '../../text/characters';
 import { findPatternSpans, getSpanText } from '../../text/spans';
-import { countDigits, getDigits } from '../text/characters';
 import { CODE_PATTERN } from '../text/codes';
 import type { Recognizer } from '../types';
 

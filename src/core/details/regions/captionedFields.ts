@@ -1,11 +1,11 @@
 import type { Box } from '../../geometry';
 import type { Detail } from '../../model';
+import { CJK_CHARACTER, hasDigit } from '../../text/characters';
 import { findOverlappingSpans, getSpanText, type TextSpan } from '../../text/spans';
 import type { Label } from '../labels/labelKinds';
 import { getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
 import type { LayoutLine, PageLayout } from '../layout/pageLayout';
 import { getSpanBox, locateIdentitySpan, normalizeFrameBox } from '../layout/spanBoxes';
-import { CJK_CHARACTER, hasDigit } from '../text/characters';
 import type { DetailSpan } from '../types';
 
 // On an identity document a caption's value is personal whatever was read there, or even when

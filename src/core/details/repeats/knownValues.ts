@@ -1,7 +1,7 @@
 import type { DetectionCategory } from '../../model';
+import { getDigits, hasDigit } from '../../text/characters';
 import { foldCharacters } from '../../text/foldCharacters';
 import { findPatternSpans, getSpanText } from '../../text/spans';
-import { getDigits, hasDigit } from '../text/characters';
 import { createCompactText, getCompactKey } from '../text/compactText';
 import type { AnalyzedText, DetailSpan } from '../types';
 

@@ -1,6 +1,6 @@
+import { CJK, LETTERS } from '../../text/characters';
+import { mergeLookalikes } from '../../text/lookalikes';
 import type { TextSpan } from '../../text/spans';
-import { CJK, LETTERS } from './characters';
-import { mergeLookalikes } from './lookalikes';
 
 /** Text reduced to what recognition reads reliably: no spaces, punctuation or lookalikes. */
 export interface CompactText {

@@ -1,6 +1,6 @@
 import { findPatternSpans, type TextSpan } from '../../text/spans';
+import { createTermPattern } from '../../text/vocabulary';
 import { CURRENCY_CODES, UNIT_NAMES } from '../vocabulary/commonWords';
-import { createTermPattern } from '../vocabulary/terms';
 
 const CURRENCY_CODE = createTermPattern(CURRENCY_CODES);
 const UNIT_NAME = createTermPattern(UNIT_NAMES);

@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 /** Words that end an address inside a sentence. */
 export const STOP_WORDS: Vocabulary = {

@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 export const ADDRESS_LABELS: Vocabulary = {
   en: `address, addresses, addr, home address, residence address, residential address,

@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 export const BIRTH_DATE_LABELS: Vocabulary = {
   en: `date of birth, birth date, birth, of birth, birthday, born, dob, date and place of birth,

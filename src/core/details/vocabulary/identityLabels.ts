@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 export const IDENTITY_TITLES: Vocabulary = {
   en: `passport, passport card, identity card, national identity card, identification card,

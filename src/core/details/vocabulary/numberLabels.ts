@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 export const ID_NUMBER_LABELS: Vocabulary = {
   en: `id, id no, id number, identity no, identity number, identification, identification number,

@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 /** Short and native names, besides the English ISO 3166 names that the `mrz` package lists. */
 export const COUNTRY_NAMES: Vocabulary = {

@@ -1,4 +1,4 @@
-import type { Vocabulary } from './terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 /** Street types that follow the name: "Baker Street". */
 export const TRAILING_STREET_TYPES: Vocabulary = {

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '../../details/vocabulary/terms';
+import type { Vocabulary } from '../../text/vocabulary';
 import type { DocumentKind } from '../types';
 
 interface KindVocabulary {

@@ -1,4 +1,4 @@
-import { foldCharacters } from '../../text/foldCharacters';
+import { foldCharacters } from './foldCharacters';
 
 /** Comma-separated terms, keyed by language or by subject. */
 export type Vocabulary = Record<string, string>;
