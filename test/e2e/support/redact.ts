@@ -12,6 +12,12 @@ export async function waitForRecognition(page) {
   expect(await getButton(page, 'Retry text recognition').count()).toBe(0);
 }
 
+/** Goes from Scan Detail to Redact. */
+export async function openRedact(page) {
+  await pressButton(page, 'Redact');
+  await expect(getButton(page, 'Hide all')).toBeVisible();
+}
+
 /** Goes from Redact back to Scan Detail. */
 export async function applyRedaction(page) {
   await pressButton(page, 'Apply');
@@ -21,7 +27,7 @@ export async function applyRedaction(page) {
 /** Goes from Scan Detail through Redact and back. */
 export async function hideAllAndApply(page) {
   await waitForRecognition(page);
-  await pressButton(page, 'Redact');
+  await openRedact(page);
   await pressButton(page, 'Hide all');
   await applyRedaction(page);
 }
