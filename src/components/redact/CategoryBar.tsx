@@ -1,9 +1,9 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Chip } from '@/components/ui';
+import { AppText, Button, Chip } from '@/components/ui';
 import { DETECTION_CATEGORIES } from '@/core/model';
 import { countCategories, isHidingAllCategories } from '@/core/redaction';
 import { messages } from '@/i18n';
-import { usePalette } from '@/theme';
+import { contentColumn, usePalette } from '@/theme';
 import { CategoryDot } from './CategoryDot';
 import type { Editor } from './useRedactionEditor';
 
@@ -23,48 +23,54 @@ export function CategoryBar({ editor, isRecognized }: CategoryBarProps) {
     (isRecognized ? scanDetections.length > 0 : isHidingAllCategories(edits));
 
   return (
-    <View style={[styles.bar, { backgroundColor }]}>
-      <Button
-        label={redact.hideAll}
-        icon={isAllHidden ? 'checkmark-circle' : 'eye-off'}
-        variant={isAllHidden ? 'tonal' : 'primary'}
-        disabled={isRecognized && scanDetections.length === 0}
-        onPress={() => setCategoriesHidden(DETECTION_CATEGORIES, true)}
-      />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.chipList}
-        contentContainerStyle={styles.chips}
-      >
-        {countCategories(scanDetections).map(({ category, ...count }) => {
-          const name = redact.categories[category];
-          const isHidden = count.hiddenCount === count.totalCount;
-          return (
-            <Chip
-              key={category}
-              label={redact.categoryChip(name, count.totalCount)}
-              accessibilityLabel={redact.categoryState(name, count)}
-              leading={<CategoryDot category={category} />}
-              selected={isHidden}
-              onPress={() => setCategoriesHidden([category], !isHidden)}
-            />
-          );
-        })}
-      </ScrollView>
+    <View style={{ backgroundColor }}>
+      <View style={styles.bar}>
+        <Button
+          label={redact.hideAll}
+          icon={isAllHidden ? 'checkmark-circle' : 'eye-off'}
+          variant={isAllHidden ? 'tonal' : 'primary'}
+          disabled={isRecognized && scanDetections.length === 0}
+          onPress={() => setCategoriesHidden(DETECTION_CATEGORIES, true)}
+        />
+        {!isRecognized && scanDetections.length === 0 && (
+          <AppText variant="bodySmall" color="secondaryText" style={styles.placeholder}>
+            {redact.hideAllEarly}
+          </AppText>
+        )}
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={styles.chips}
+        >
+          {countCategories(scanDetections).map(({ category, ...count }) => {
+            const name = redact.categories[category];
+            const isHidden = count.hiddenCount === count.totalCount;
+            return (
+              <Chip
+                key={category}
+                label={redact.categoryChip(name, count.totalCount)}
+                accessibilityLabel={redact.categoryState(name, count)}
+                leading={<CategoryDot category={category} />}
+                selected={isHidden}
+                onPress={() => setCategoriesHidden([category], !isHidden)}
+              />
+            );
+          })}
+        </ScrollView>
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: {
+    ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'center',
     gap: 8,
     paddingLeft: 12,
     paddingVertical: 6,
   },
-  chipList: { flexGrow: 0 },
+  placeholder: { flexShrink: 1 },
   chips: { gap: 8, paddingRight: 12 },
 });

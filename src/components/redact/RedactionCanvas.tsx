@@ -1,5 +1,5 @@
 import { PageViewer } from '@/components/viewer/PageViewer';
-import type { Page, TextBlock } from '@/core/model';
+import type { Detection, Page, TextBlock } from '@/core/model';
 import { findNearestTarget, findTapTarget, type PageTap } from '@/core/redaction';
 import { ActiveBox } from './ActiveBox';
 import { DetectionBox } from './DetectionBox';
@@ -10,6 +10,10 @@ interface RedactionCanvasProps {
   pages: Page[];
   editor: Editor;
   textBlocks: TextBlock[];
+}
+
+function isTappedWord({ category, matchedText, hidden }: Detection): boolean {
+  return category === 'manual' && matchedText !== null && hidden;
 }
 
 /** The current page with its boxes, and the gestures that edit them. */
@@ -30,6 +34,8 @@ export function RedactionCanvas({ pages, editor, textBlocks }: RedactionCanvasPr
       editor.selectBox();
     } else if ('word' in target) {
       editor.hideText(target.word);
+    } else if (isTappedWord(target.detection)) {
+      editor.deleteBox(target.detection);
     } else {
       editor.toggleBox(target.detection);
       editor.selectBox(target.detection);

@@ -2,11 +2,10 @@ import { useWindowDimensions, View } from 'react-native';
 import { Notice, ThumbnailStrip } from '@/components/ui';
 import { PageViewer } from '@/components/viewer/PageViewer';
 import { PAGE_MARGIN } from '@/components/viewer/viewport';
-import { clamp } from '@/core/math';
 import type { RedactionStyle } from '@/core/model';
 import { messages } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
-import type { RedactionPage } from '@/services/redaction';
+import { getCurrentRedactedPath, type RedactionPage } from '@/services/redaction';
 import { useRedactedPath } from './useRedactedPath';
 
 interface ScanPagesProps {
@@ -17,7 +16,8 @@ interface ScanPagesProps {
   onPageChange: (pageIndex: number) => void;
 }
 
-const MIN_VIEWER_HEIGHT = 200;
+/** Keeps the zoom button off a wide page, such as a card. */
+const VERTICAL_MARGIN = 48;
 /** Leaves the start of the details in view, which shows that the screen scrolls. */
 const MAX_WINDOW_FRACTION = 0.52;
 
@@ -26,8 +26,13 @@ export function ScanPages({ pages, pageIndex, redactionStyle, onPageChange }: Sc
   const page = pages[pageIndex];
   const redacted = useRedactedPath(page, redactionStyle);
   const tallestRatio = Math.max(...pages.map(({ width, height }) => height / width));
-  const fittingHeight = (windowSize.width - 2 * PAGE_MARGIN) * tallestRatio + 2 * PAGE_MARGIN;
-  const height = clamp(fittingHeight, MIN_VIEWER_HEIGHT, windowSize.height * MAX_WINDOW_FRACTION);
+  const fittingHeight = (windowSize.width - 2 * PAGE_MARGIN) * tallestRatio + 2 * VERTICAL_MARGIN;
+  const height = Math.min(fittingHeight, windowSize.height * MAX_WINDOW_FRACTION);
+  const thumbnails = pages.map((item) => ({
+    ...item,
+    thumbnailPath:
+      (redactionStyle && getCurrentRedactedPath(item, redactionStyle)) ?? item.thumbnailPath,
+  }));
 
   return (
     <>
@@ -47,7 +52,7 @@ export function ScanPages({ pages, pageIndex, redactionStyle, onPageChange }: Sc
         />
       )}
       {pages.length > 1 && (
-        <ThumbnailStrip pages={pages} selectedIndex={pageIndex} onSelect={onPageChange} />
+        <ThumbnailStrip pages={thumbnails} selectedIndex={pageIndex} onSelect={onPageChange} />
       )}
     </>
   );

@@ -22,6 +22,7 @@ export const redact = {
   categoryChip: (name: string, count: number) => `${name} ${formatNumber(count)}`,
   categoryState: (name: string, count: DetectionCount) => `${name}: ${describeCount(count)}`,
   hideAll: 'Hide all',
+  hideAllEarly: 'Also hides what is found later.',
   draw: 'Draw',
   blur: 'Blur',
   undo: 'Undo',
