@@ -1,4 +1,5 @@
 import { messages } from '@/i18n';
+import { removeTemporaryFiles } from '@/platform/temporaryFiles';
 import { deleteScans } from '@/services/scans';
 import { requestConfirmation } from '@/store/confirmationStore';
 import { showToast } from '@/store/toastStore';
@@ -8,7 +9,11 @@ import { useStorageMutation } from './useStorageMutation';
 export function useDeleteScans(): (scanIds: string[]) => Promise<boolean> {
   const { title, message, done } = messages.library.deletion;
   const { mutateAsync } = useStorageMutation(deleteScans, {
-    onSuccess: (_, scanIds) => showToast(done(scanIds.length)),
+    async onSuccess(_, scanIds) {
+      showToast(done(scanIds.length));
+      // Exports of the scans may be in the cache. The sweep at launch retries a failed removal.
+      await removeTemporaryFiles().catch(() => undefined);
+    },
   });
 
   return async (scanIds) => {

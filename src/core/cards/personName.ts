@@ -1,7 +1,12 @@
 import { CJK_CHARACTER } from '../text/characters';
 import { createTermSet } from '../text/vocabulary';
 import { foldCharacters } from '../text/foldCharacters';
-import { HONORIFICS, NAME_SUFFIXES, SURNAME_PARTICLES } from './vocabulary/nameParts';
+import {
+  CREDENTIALS,
+  GENERATION_SUFFIXES,
+  HONORIFICS,
+  SURNAME_PARTICLES,
+} from './vocabulary/nameParts';
 
 export interface PersonName {
   prefix: string;
@@ -10,17 +15,36 @@ export interface PersonName {
   suffix: string;
 }
 
+const ABBREVIATION = /^(?:[A-Z][a-z]{0,2}[.-]?){2,6}[®,]{0,2}$/;
+
 const honorifics = createTermSet(HONORIFICS);
-const nameSuffixes = createTermSet(NAME_SUFFIXES);
+const credentials = createTermSet(CREDENTIALS);
+const generationSuffixes = createTermSet(GENERATION_SUFFIXES);
 const surnameParticles = createTermSet(SURNAME_PARTICLES);
 
 function getTermKey(word: string): string {
   return foldCharacters(word).replace(/[.,()®]/g, '');
 }
 
-export function isNameSuffix(word: string): boolean {
+function isCredential(word: string): boolean {
   // "Ma" and "Do" are surnames; "MA" and "D.O." are degrees.
-  return nameSuffixes.has(getTermKey(word)) && !/^[A-Z][aeo]$/.test(word);
+  return credentials.has(getTermKey(word)) && !/^[A-Z][aeo]$/.test(word);
+}
+
+function isNameSuffix(word: string): boolean {
+  return generationSuffixes.has(getTermKey(word)) || isCredential(word);
+}
+
+/** Drops the degrees and licences after a name. After a comma, any abbreviation counts as one. */
+export function removeCredentials(name: string): string {
+  const words = name.split(/ |(?<=,)/).filter(Boolean);
+  const credentialIndex = words.findIndex(
+    (word, index) =>
+      index > 1 &&
+      !generationSuffixes.has(getTermKey(word)) &&
+      (isCredential(word) || (words[index - 1].endsWith(',') && ABBREVIATION.test(word))),
+  );
+  return (credentialIndex < 0 ? name : words.slice(0, credentialIndex).join(' ')).replace(/,$/, '');
 }
 
 export function isSurnameParticle(word: string): boolean {

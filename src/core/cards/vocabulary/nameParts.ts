@@ -3,13 +3,14 @@ import type { Vocabulary } from '../../text/vocabulary';
 // Terms are written without full stops.
 
 export const HONORIFICS: Vocabulary = {
-  en: 'mr, mrs, ms, mx, miss, dr, prof, sir, dame, rev, hon, capt, lt, col, maj, sgt, atty, engr',
+  en: 'mr, mrs, ms, mx, miss, dr, prof, professor, sir, dame, rev, hon, capt, lt, col, maj, sgt, atty, engr',
   de: 'dipl, ing, dipl-ing, dr-ing, dipl-kfm, dipl-inf, mag, med, dent, rer, nat, habil, univ-prof',
   other: 'ir, drs, mme, avv, dott, dottssa, arch, arq, lic, dra, mgr, inż, av, doç, uzm',
 };
 
-export const NAME_SUFFIXES: Vocabulary = {
-  generation: 'jr, sr, ii, iii, iv',
+export const GENERATION_SUFFIXES: Vocabulary = { en: 'jr, sr, ii, iii, iv' };
+
+export const CREDENTIALS: Vocabulary = {
   degree:
     'phd, dphil, edd, psyd, scd, dsc, deng, mba, emba, msc, bsc, ms, ma, ba, bs, mfa, mph, mpa, msw, mls, meng, beng, mphil, med, hons',
   health:

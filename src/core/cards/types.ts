@@ -1,0 +1,10 @@
+import type { CardLine } from './cardLines';
+
+export interface CardContext {
+  /** In reading order. */
+  lines: CardLine[];
+  /** Those of `lines` that can still be the name, title or company. */
+  descriptiveLines: CardLine[];
+  email: string;
+  domainOwners: string[];
+}

@@ -1,0 +1,21 @@
+import type { Vocabulary } from '../../details/vocabulary/terms';
+
+/** A hint only: most names are found through the e-mail address, the type size and the layout. */
+export const COMMON_NAMES: Vocabulary = {
+  englishMale:
+    'aaron, adam, adrian, alan, albert, alex, alexander, allen, andrew, andy, anthony, arthur, barry, ben, benjamin, bernard, bill, bob, brad, brandon, brett, brian, bruce, bryan, carl, chad, charles, chris, christian, christopher, chuck, colin, craig, dale, dan, daniel, darren, dave, david, dennis, derek, don, donald, doug, douglas, ed, edward, eric, ethan, eugene, evan, frank, fred, gary, george, gerald, glenn, gordon, graham, greg, gregory, harold, harry, henry, howard, ian, jack, jacob, james, jason, jay, jeff, jeffrey, jeremy, jerry, jesse, jim, joe, joel, john, jon, jonathan, jordan, joseph, josh, joshua, justin, keith, ken, kenneth, kevin, kyle, larry, lawrence, leo, liam, louis, luke, marcus, mark, martin, matt, matthew, max, michael, mike, nathan, neil, nicholas, nick, noah, oliver, patrick, paul, peter, phil, philip, ralph, randy, ray, raymond, richard, rick, rob, robert, roger, ron, ronald, roy, russell, ryan, sam, samuel, scott, sean, simon, stephen, steve, steven, stuart, ted, terry, thomas, tim, timothy, todd, tom, tony, travis, tyler, victor, vincent, walter, wayne, william, zachary',
+  englishFemale:
+    'alexandra, alice, alison, amanda, amy, andrea, angela, ann, anna, anne, ashley, barbara, beth, betty, brenda, carol, caroline, carolyn, catherine, charlotte, cheryl, chloe, christina, christine, cindy, claire, cynthia, dana, debbie, deborah, denise, diana, diane, donna, elaine, elizabeth, ellen, emily, emma, erin, fiona, grace, hannah, heather, helen, holly, irene, jacqueline, jamie, jane, janet, jean, jennifer, jenny, jessica, jill, joan, joanne, joyce, judith, judy, julia, julie, karen, kate, katherine, kathleen, kathy, katie, kelly, kimberly, kristin, laura, lauren, leslie, linda, lisa, lori, lucy, lynn, margaret, martha, mary, maya, megan, melissa, michelle, monica, nancy, natalie, nicole, nina, olivia, pamela, patricia, paula, rachel, rebecca, robin, ruth, sally, samantha, sandra, sara, sarah, shannon, sharon, sophia, sophie, stephanie, sue, susan, teresa, tina, tracy, valerie, vanessa, victoria, wendy, zoe',
+  european:
+    'alain, alberto, alejandro, alessandro, ana, anders, andre, andreas, anja, antoine, antonio, bernd, bruno, camille, carlos, carmen, chiara, christoph, claudia, diego, dirk, dmitry, eduardo, elena, erik, eva, felix, fernando, florian, francesca, francesco, francisco, francois, gabriel, giovanni, giulia, giuseppe, hans, igor, ingrid, isabel, isabelle, ivan, jacques, jan, javier, jens, joao, johan, johannes, jorge, jose, juan, julien, jurgen, karl, katarzyna, katrin, klaus, lars, laurent, luca, lucas, lucia, luis, manuel, marc, marco, maria, marie, mario, markus, marta, matteo, matthias, michel, miguel, natalia, nathalie, nicolas, olga, olivier, pablo, paolo, pedro, petra, philippe, pierre, piotr, rafael, ricardo, roberto, sabine, sebastian, sergei, sergio, sofia, stefan, sven, tobias, tomasz, wolfgang',
+  asianAndAfrican:
+    'abdul, ahmad, ahmed, aisha, ajay, akira, ali, amir, amit, anil, anita, arjun, arun, ashok, ayse, deepak, fatima, hassan, hiroshi, ibrahim, kenji, khalid, kumar, kwame, manish, mehmet, mohamed, mohammad, mohammed, muhammad, mustafa, neha, omar, pooja, prakash, priya, rahul, raj, rajesh, ramesh, ravi, reza, sandeep, sanjay, satoshi, sunil, suresh, takashi, taro, vijay, vikram, yuki, yusuf',
+  surnames:
+    'anderson, brown, chan, chang, chen, cheng, cho, choi, davis, garcia, gupta, huang, ito, johnson, jones, khan, kim, kobayashi, lee, li, lim, lin, liu, lopez, martinez, miller, muller, nakamura, ng, nguyen, patel, rodriguez, sato, schmidt, shah, sharma, silva, singh, smith, suzuki, takahashi, tan, tanaka, taylor, tran, wang, watanabe, williams, wilson, wong, wu, xu, yamada, yamamoto, yang, yu, zhang, zhao, zhou, zhu',
+};
+
+/** The first characters of common Chinese, Japanese and Korean family names. */
+export const CJK_SURNAME_INITIALS =
+  '王李张張刘劉陈陳杨楊黄黃赵趙吴吳周徐孙孫马馬朱胡郭何林罗羅高郑鄭梁谢謝宋唐许許韩韓冯馮邓鄧曹彭曾萧蕭田董潘袁蔡蒋蔣余杜叶葉程魏苏蘇吕呂丁任卢盧姚沈钟鍾姜崔谭陆范汪廖石金賴邱洪江方' +
+  '佐鈴伊渡山中小加吉松井木斎清森池橋阿前藤後岡長村近遠青坂福太西三原竹和上宮内安' +
+  '김이박최정강조윤장임한오서신권';
