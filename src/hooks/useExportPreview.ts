@@ -66,7 +66,7 @@ export function useExportPreview(request: ExportRequest, options: PreviewOptions
   const isPrebuilt = sheetCount <= MAX_PREBUILT_SHEET_COUNT || request.maxByteCount !== null;
   const sheetQuery = useExportQuery(
     [SHEET_QUERY_KEY, planTime, sheetIndex],
-    plan && sheetCount > 1
+    plan
       ? { ...plan, sheets: [plan.sheets[sheetIndex]], format: 'jpeg', maxByteCount: null }
       : undefined,
   );
@@ -84,5 +84,6 @@ export function useExportPreview(request: ExportRequest, options: PreviewOptions
     frame,
     isUpdating: queries.some((query) => query.isFetching),
     error: queries.find((query) => query.error)?.error,
+    retry: planQuery.refetch,
   };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import type { WatermarkTemplate } from '@/core/watermark';
@@ -13,6 +13,7 @@ import {
 } from '@/services/export/shareRequest';
 import { shareScans, type ShareDestination, type ShareOptions } from '@/services/export/shareScans';
 import { requestConfirmation } from '@/store/confirmationStore';
+import { useLockStore } from '@/store/lockStore';
 import { startRecognition } from '@/store/recognitionStore';
 import { setSharePreferences, useSharePreferences } from '@/store/shareStore';
 import { useIsSubscriber } from '@/store/subscriptionStore';
@@ -82,6 +83,12 @@ export function useShareForm(scanIds: string[], templates: WatermarkTemplate[]) 
       },
     },
   );
+
+  // The system's share sheet would open above the lock screen.
+  const isLocked = useLockStore((state) => state.isLocked);
+  useEffect(() => {
+    if (isLocked) task.cancel();
+  }, [isLocked, task]);
 
   function startTask(destination: ShareDestination) {
     Keyboard.dismiss();

@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { IconButton, LoadingState, Notice } from '@/components/ui';
+import { UserFacingError } from '@/core/errors';
 import { useExportPreview } from '@/hooks/useExportPreview';
 import { messages } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
@@ -38,7 +39,7 @@ export function ExportPreview({
   const isFocused = useIsFocused();
   // Encryption is slow on phones, and changes neither the image nor, noticeably, the size.
   const values = useWatch({ compute: (all: ShareFormValues) => ({ ...all, password: '' }) });
-  const { frame, isUpdating, error } = useExportPreview(buildShareRequest(values, context), {
+  const { frame, isUpdating, error, retry } = useExportPreview(buildShareRequest(values, context), {
     sheetIndex,
     // While this screen is focused, only recognition changes a scan.
     revision: subjects
@@ -57,7 +58,15 @@ export function ExportPreview({
     <View style={styles.container}>
       {error && (
         <View style={styles.error}>
-          <Notice tone="danger" message={getErrorMessage(error)} />
+          <Notice
+            tone="danger"
+            message={getErrorMessage(error)}
+            action={
+              error instanceof UserFacingError
+                ? undefined
+                : { label: messages.common.retry, onPress: retry }
+            }
+          />
         </View>
       )}
       {!error && !frame && <LoadingState />}

@@ -8,12 +8,8 @@ import type { ShareFormValues } from '@/services/export/shareRequest';
 const { password } = messages.share.options;
 
 export function PasswordFields() {
-  const { control } = useFormContext<ShareFormValues>();
-  const { value: hasPassword, onChange } = useController({
-    control,
-    name: 'hasPassword',
-    rules: { deps: 'password' },
-  }).field;
+  const { control, clearErrors } = useFormContext<ShareFormValues>();
+  const { value: hasPassword, onChange } = useController({ control, name: 'hasPassword' }).field;
   const [isVisible, setVisible] = useState(false);
   return (
     <>
@@ -21,7 +17,10 @@ export function PasswordFields() {
         icon="lock-closed-outline"
         title={password.title}
         value={hasPassword}
-        onChange={onChange}
+        onChange={(value) => {
+          onChange(value);
+          clearErrors('password');
+        }}
       />
       {hasPassword && (
         <FormTextField

@@ -18,6 +18,7 @@ export function PreviewPager({ frame, isUpdating, onSelectSheet }: PreviewPagerP
   const color = usePalette().onViewer;
   const { sheet, sheetCount, byteCount, isEstimate } = frame;
   const hasManySheets = sheetCount > 1;
+  const position = messages.common.progress({ completed: sheet.index + 1, total: sheetCount });
   const size = isEstimate ? preview.estimatedSize(byteCount) : formatFileSize(byteCount);
   return (
     <View style={styles.row}>
@@ -25,20 +26,20 @@ export function PreviewPager({ frame, isUpdating, onSelectSheet }: PreviewPagerP
         <IconButton
           variant="viewer"
           icon="chevron-back"
-          label={preview.previousPage}
+          label={messages.scan.viewer.previousPage}
           disabled={sheet.index === 0}
           onPress={() => onSelectSheet(sheet.index - 1)}
         />
       )}
       {isUpdating && <ActivityIndicator size={12} color={color} aria-label={preview.updating} />}
       <AppText variant="bodySmall" color="onViewer" centered style={styles.caption}>
-        {hasManySheets ? `${preview.position(sheet.index + 1, sheetCount)} · ${size}` : size}
+        {hasManySheets ? `${position} · ${size}` : size}
       </AppText>
       {hasManySheets && (
         <IconButton
           variant="viewer"
           icon="chevron-forward"
-          label={preview.nextPage}
+          label={messages.scan.viewer.nextPage}
           disabled={sheet.index === sheetCount - 1}
           onPress={() => onSelectSheet(sheet.index + 1)}
         />

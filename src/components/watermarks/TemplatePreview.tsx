@@ -27,13 +27,7 @@ export function TemplatePreview({ template }: TemplatePreviewProps) {
     <Card style={styles.card}>
       {error && <Notice tone="danger" message={getErrorMessage(error)} />}
       {!error && !sheet && <LoadingState />}
-      {sheet && (
-        <SheetImage
-          sheet={sheet}
-          label={messages.watermarks.preview.label}
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {sheet && <SheetImage sheet={sheet} label={messages.watermarks.preview.label} />}
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import {
   getBoxCenter,
   normalizeBox,
+  padBox,
   scaleBox,
   scaleSize,
   type Box,
@@ -40,8 +41,12 @@ export type DrawCommand =
 // The ink is neutral, so no colour channel is free of it. The halo shows on dark areas.
 const WATERMARK_INK_RGB = '72, 76, 88';
 const WATERMARK_HALO_RGB = '255, 255, 255';
-const WATERMARK_HALO_WIDTH_EM = 0.1;
+const WATERMARK_HALO_WIDTH_EM = 0.08;
 const WATERMARK_FONT = { maxPoints: 20, shortSideFraction: 1 / 20 };
+
+/** Shows the edge of a white card on white paper. */
+const FRAME_COLOR = '#B8BEC8';
+const FRAME_WIDTH_POINTS = 0.4;
 
 const MARK_BACKGROUND_COLOR = '#3E51FB';
 const MARK_TEXT_COLOR = '#FFFFFF';
@@ -113,6 +118,10 @@ export function composeSheet(
   const commands: DrawCommand[] = [];
   for (const [index, placement] of sheet.placements.entries()) {
     const box = scaleBox(normalizeBox(placement.box, sheet), size);
+    if (sheet.kind === 'paper') {
+      const frame = padBox(box, FRAME_WIDTH_POINTS * pixelsPerPoint);
+      commands.push({ kind: 'roundedBox', box: frame, radius: 0, color: FRAME_COLOR });
+    }
     commands.push({ kind: 'image', uri: placement.page.uri, box });
     if (watermark) {
       // Equal tiling on every page could be isolated by averaging the pages, and subtracted.

@@ -9,6 +9,7 @@ const buildName = (title, purpose = '') =>
 describe('buildFileName', () => {
   it.each([
     ['Lease 2027', 'flat rental', 'Lease 2027 - flat rental'],
+    ['Receipt 18/12/2026, 17:42', '', 'Receipt 18-12-2026 17-42'],
     ['Müller 身份证', '', 'Müller 身份证'],
     ['../../etc/passwd', '', 'etc passwd'],
     ['<script>"a"</script>', '100% $&', 'script a script - 100'],

@@ -1,3 +1,4 @@
+const DIGIT_SEPARATOR_PATTERN = /(\d)[:./](?=\d)/g;
 const UNSAFE_CHARACTERS_PATTERN = /[^\p{L}\p{M}\p{N}()_+-]+/gu;
 const EDGE_PUNCTUATION_PATTERN = /^[ _+-]+|[ _+(-]+$/g;
 const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
@@ -5,7 +6,10 @@ const WINDOWS_DEVICE_NAME_PATTERN = /^(con|prn|aux|nul|com\d|lpt\d)$/i;
 const MAX_NAME_LENGTH = 60;
 
 function cleanNamePart(text: string): string {
-  return text.replace(UNSAFE_CHARACTERS_PATTERN, ' ').replace(EDGE_PUNCTUATION_PATTERN, '');
+  return text
+    .replace(DIGIT_SEPARATOR_PATTERN, '$1-')
+    .replace(UNSAFE_CHARACTERS_PATTERN, ' ')
+    .replace(EDGE_PUNCTUATION_PATTERN, '');
 }
 
 /** Returns "title - purpose" without an extension, safe on every file system and in a URI. */

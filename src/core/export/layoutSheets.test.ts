@@ -36,8 +36,8 @@ it('centres both sides of an ID on Letter paper, the front above the back', () =
     isIdOnOneSheet: true,
   });
   expect(placements.map(({ box }) => convertToMillimeters(box.x, box.y, box.w, box.h))).toEqual([
-    [65, 25, 86, 54],
-    [65, 94, 86, 54],
+    [65, 78, 86, 54],
+    [65, 147, 86, 54],
   ]);
 });
 
@@ -65,4 +65,14 @@ it.each([
   const textBlock = { ...createTextBlock('word', { x: 0.5, y: 0.5, w: 0.25, h: 0.5 }), angle };
   const placement = { page: { textBlocks: [textBlock] }, box: { x: 10, y: 20, w: 100, h: 100 } };
   expect(layoutTextLayer({ placements: [placement] })).toMatchObject([expected]);
+});
+
+it('keeps a gap between words whose boxes overlap', () => {
+  const words = [0.1, 0.38].map((x) => ({ text: 'word', box: { x, y: 0.1, w: 0.3, h: 0.1 } }));
+  const placement = {
+    page: { textBlocks: [{ words, angle: 0 }] },
+    box: { x: 0, y: 0, w: 100, h: 100 },
+  };
+  const [first, second] = layoutTextLayer({ placements: [placement] });
+  expect(first.origin[0] + first.width).toBeLessThan(second.origin[0]);
 });

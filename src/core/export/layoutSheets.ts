@@ -17,35 +17,36 @@ interface SizedPage {
 
 type UnnumberedSheet = Omit<Sheet, 'index'>;
 
-const PAPER_MARGIN = 25 * POINTS_PER_MILLIMETER;
+const PAPER_MARGIN = 12 * POINTS_PER_MILLIMETER;
 const SIDE_GAP = 15 * POINTS_PER_MILLIMETER;
 
 function getStackHeight(stack: SizedPage[]): number {
-  return getSum(stack.map(({ size }) => size.height + SIDE_GAP));
+  return getSum(stack.map(({ size }) => size.height)) + (stack.length - 1) * SIDE_GAP;
 }
 
-/** Stacks the pages from the top of the paper, and starts a new sheet when one is full. */
+function centerStack(stack: SizedPage[], paper: Size): UnnumberedSheet {
+  const placements: Sheet['placements'] = [];
+  let y = (paper.height - getStackHeight(stack)) / 2;
+  for (const { page, size } of stack) {
+    placements.push({
+      page,
+      box: { x: (paper.width - size.width) / 2, y, w: size.width, h: size.height },
+    });
+    y += size.height + SIDE_GAP;
+  }
+  return { ...paper, kind: 'paper', placements };
+}
+
+/** Puts the pages one above the other, and starts a new sheet when one is full. */
 function arrangeOnPaper(pages: SizedPage[], paper: Size): UnnumberedSheet[] {
   const maxHeight = paper.height - 2 * PAPER_MARGIN;
   const stacks: SizedPage[][] = [];
   for (const page of pages) {
     const stack = stacks.at(-1);
-    if (stack && getStackHeight(stack) + page.size.height <= maxHeight) stack.push(page);
+    if (stack && getStackHeight([...stack, page]) <= maxHeight) stack.push(page);
     else stacks.push([page]);
   }
-  return stacks.map((stack) => ({
-    ...paper,
-    kind: 'paper',
-    placements: stack.map(({ page, size }, index) => ({
-      page,
-      box: {
-        x: (paper.width - size.width) / 2,
-        y: PAPER_MARGIN + getStackHeight(stack.slice(0, index)),
-        w: size.width,
-        h: size.height,
-      },
-    })),
-  }));
+  return stacks.map((stack) => centerStack(stack, paper));
 }
 
 function fillSheet({ page, size }: SizedPage): UnnumberedSheet {

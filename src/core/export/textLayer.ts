@@ -1,4 +1,5 @@
 import { getBoxCorners, getDistance, scaleBox, type Box, type Point } from '../geometry';
+import { clamp } from '../math';
 import type { TextBlock } from '../model';
 import type { Sheet } from './types';
 
@@ -13,6 +14,7 @@ export interface TextRun {
   height: number;
 }
 
+const WORD_GAP_EM = 0.2;
 const CAPTION_HEIGHT_POINTS = 3;
 const CAPTION_CHARACTER_WIDTH_POINTS = 1.5;
 
@@ -30,13 +32,20 @@ function createRun(text: string, box: Box, quarterTurns: number): TextRun {
   };
 }
 
+/** Word boxes are padded, and PDF readers join words that touch. */
+function separateRun(run: TextRun, nextRun: TextRun): TextRun {
+  const maxWidth = getDistance(run.origin, nextRun.origin) - WORD_GAP_EM * run.height;
+  return { ...run, width: clamp(maxWidth, run.width / 2, run.width) };
+}
+
 function layoutLine({ words, angle }: TextBlock, pageBox: Box): TextRun[] {
-  return words
+  const runs = words
     .filter(({ text, box }) => text && box.w > 0 && box.h > 0)
     .map(({ text, box }) => {
       const { x, y, w, h } = scaleBox(box, { width: pageBox.w, height: pageBox.h });
       return createRun(text, { x: pageBox.x + x, y: pageBox.y + y, w, h }, Math.round(angle / 90));
     });
+  return runs.map((run, index) => (runs[index + 1] ? separateRun(run, runs[index + 1]) : run));
 }
 
 /**

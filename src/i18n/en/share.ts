@@ -73,16 +73,12 @@ export const share = {
     updating: 'Updating the preview',
     enlarge: 'Enlarge the preview',
     shrink: 'Back to the options',
-    previousPage: 'Previous page',
-    nextPage: 'Next page',
-    position: (pageNumber: number, pageCount: number) =>
-      `${formatNumber(pageNumber)} of ${formatNumber(pageCount)}`,
     estimatedSize: (byteCount: number) => `About ${formatFileSize(byteCount)}`,
   },
 
   notices: {
     redact: 'Redact',
-    forScan: (title: string, message: string) => `${title}: ${message}`,
+    forScan: (title: string, message: string) => `${title}\n${message}`,
     original: 'The original shows everything, with nothing hidden.',
     pending: 'Still looking for personal details. Nothing is hidden in this copy.',
     pendingHidden: 'Still reading the text. Share waits for it, so that nothing hidden slips out.',

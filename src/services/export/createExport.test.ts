@@ -82,7 +82,7 @@ describe('pages', () => {
     const [image] = pages[0].images;
     const getDarkFraction = (box) => getPixelFraction(image, box, ([red]) => red < 128);
     expect(pages).toMatchObject([{ width: expect.closeTo(210), height: expect.closeTo(297) }]);
-    expect(getDarkFraction({ x: 0, y: 0.15, w: 1, h: 0.01 }) * image.box.w).toBeCloseTo(85.6, 0);
+    expect(getDarkFraction({ x: 0, y: 0.4, w: 1, h: 0.01 }) * image.box.w).toBeCloseTo(85.6, 0);
     expect((getDarkFraction({ x: 0.5, y: 0, w: 0.01, h: 1 }) * image.box.h) / 2).toBeCloseTo(54, 0);
   });
 

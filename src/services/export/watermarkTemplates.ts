@@ -24,7 +24,7 @@ export const DEFAULT_TEMPLATE: WatermarkTemplate = {
   id: 'default',
   ...messages.watermarks.defaultTemplate,
   lastPurpose: '',
-  opacity: 0.35,
+  opacity: 0.3,
 };
 
 const { errors } = messages.watermarks;
