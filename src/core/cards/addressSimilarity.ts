@@ -1,5 +1,5 @@
 import { distance } from 'fastest-levenshtein';
-import { mergeLookalikes } from '../details/text/lookalikes';
+import { mergeLookalikes } from '../text/lookalikes';
 import { getSum } from '../math';
 import { getComparisonKey, listWordKeys } from './lineTraits';
 

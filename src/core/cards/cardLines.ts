@@ -1,4 +1,4 @@
-import { normalizeSigns } from '../details/text/characters';
+import { normalizeSigns } from '../text/characters';
 import { getBoxCenter, scaleBox, uniteBoxes, type Box } from '../geometry';
 import type { PageRecognition, TextBlock, TextWord } from '../model';
 

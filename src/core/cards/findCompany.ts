@@ -1,4 +1,4 @@
-import { hasDigit } from '../details/text/characters';
+import { hasDigit } from '../text/characters';
 import { clamp, getMedian } from '../math';
 import {
   countLetters,

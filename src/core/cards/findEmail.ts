@@ -1,5 +1,5 @@
-import { mergeLookalikes } from '../details/text/lookalikes';
-import { createTermSet } from '../details/vocabulary/terms';
+import { mergeLookalikes } from '../text/lookalikes';
+import { createTermSet } from '../text/vocabulary';
 import type { CardLine } from './cardLines';
 import { listWordKeys } from './lineTraits';
 import { DOMAIN_SUFFIXES, MAIL_PROVIDERS } from './vocabulary/contactLabels';

@@ -1,5 +1,5 @@
-import { CJK, hasLowerCase, hasUpperCase, LETTERS } from '../details/text/characters';
-import { createTermSet } from '../details/vocabulary/terms';
+import { CJK, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
+import { createTermSet } from '../text/vocabulary';
 import { clamp, getMedian } from '../math';
 import { hasBusinessWord, hasInstitutionWord, hasLegalForm, hasStreetWord } from '../organizations';
 import { findBest, getWeightedScore } from '../scoring';

@@ -1,4 +1,4 @@
-import { countDigits } from '../details/text/characters';
+import { countDigits } from '../text/characters';
 import { findBest, getWeightedScore } from '../scoring';
 import { findPatternSpans, getSpanText } from '../text/spans';
 import { createTermMatcher } from '../text/termMatcher';

@@ -1,4 +1,4 @@
-import { hasDigit } from '../details/text/characters';
+import { hasDigit } from '../text/characters';
 import { hasInstitutionWord, hasLegalForm } from '../organizations';
 import { findBest, getWeightedScore } from '../scoring';
 import { getDomainSimilarity } from './addressSimilarity';

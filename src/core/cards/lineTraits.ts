@@ -1,4 +1,4 @@
-import { CJK_CHARACTER, getAlphanumerics } from '../details/text/characters';
+import { CJK_CHARACTER, getAlphanumerics } from '../text/characters';
 import { countLetters, hasLegalForm, isAddressLine, isContactLine } from '../organizations';
 import { foldText } from '../text/foldText';
 import { createTermMatcher } from '../text/termMatcher';

@@ -1,4 +1,4 @@
-import { CJK, CJK_CHARACTER } from '../details/text/characters';
+import { CJK, CJK_CHARACTER } from '../text/characters';
 import { countLetters, hasLegalForm, isGenericName } from '../organizations';
 import { findPatternSpans } from '../text/spans';
 import { getDomainSimilarity, getMailboxSimilarity } from './addressSimilarity';

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '../../details/vocabulary/terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 /** A hint only: most names are found through the e-mail address, the type size and the layout. */
 export const COMMON_NAMES: Vocabulary = {

@@ -1,4 +1,4 @@
-import type { Vocabulary } from '../../details/vocabulary/terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 /** A number takes the first kind whose term its label contains, so "Tel/Fax" is a phone. */
 export const NUMBER_LABELS = {

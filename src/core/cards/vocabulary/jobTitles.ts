@@ -1,4 +1,4 @@
-import type { Vocabulary } from '../../details/vocabulary/terms';
+import type { Vocabulary } from '../../text/vocabulary';
 
 /** Nouns for a person in a role. */
 export const JOB_TITLES: Vocabulary = {
