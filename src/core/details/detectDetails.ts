@@ -27,11 +27,13 @@ function locateTextDetails(layout: PageLayout, analysis: AnalyzedText, spans: De
       ? [...findCaptionedFields({ ...analysis, layout, spans }), ...findLaserImages(layout, spans)]
       : []),
   ];
-  const isRedundant = ({ box }: Detail) =>
+  const isInRegion = ({ box }: Detail) =>
     regions.some((region) => getCoverage(box, region.box) >= MIN_REDUNDANT_COVERAGE);
   const locate = analysis.isIdentityDocument ? locateIdentitySpan : locateSpan;
-  const spanDetails = spans.flatMap((span) => locate(layout, span));
-  return [...spanDetails.filter((detail) => !isRedundant(detail)), ...regions];
+  const spanDetails = spans
+    .filter((span) => !locateSpan(layout, span).every(isInRegion))
+    .flatMap((span) => locate(layout, span));
+  return [...spanDetails, ...regions];
 }
 
 /** Finds the personal details of a whole scan: one list a page, with boxes ready to paint. */

@@ -2,25 +2,38 @@ import { getSpanText } from '../../text/spans';
 import { createTermPattern } from '../../text/vocabulary';
 import type { AnalyzedText } from '../types';
 import { ADDRESSEE_PREFIXES } from '../vocabulary/commonWords';
-import type { AddressSegment } from './features';
+import { isLocality, type AddressSegment } from './features';
 import { isAmbiguousStreetType } from './tokens';
 
+/** The segment at `index` of `block`, which is a run of linked segments. */
+interface Candidate {
+  analysis: AnalyzedText;
+  block: readonly AddressSegment[];
+  index: number;
+  segment: AddressSegment;
+  text: string;
+  /** Folded. */
+  textBefore: string;
+  following: AddressSegment[];
+}
+
+type AnchorRule = (candidate: Candidate) => boolean;
+
 const LOOKBEHIND_LENGTH = 30;
+const FOLLOWING_SEGMENT_COUNT = 3;
+
 const PLACE_PREPOSITION = /\b(?:at|on|onto|to|in|from|of|near|along|opposite|behind) $/;
-const STREET_PREPOSITION = /\b(?:at|on|onto|near|opposite) $/;
+const STREET_PREPOSITION = /\b(?:at|on|onto|near|opposite|outside|(?:side|front|back) of) $/;
 const INTERSECTION = /\b(?:the )?(?:corner|intersection|junction) of $/;
-// "75011 Paris", "CH-8001 Zürich", "00-950 Warszawa", "1200-195 Lisboa".
-const POSTAL_CODE_AND_TOWN =
-  /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4}-\d{3}) ?\D{3,30}(?:(?<=CEDEX ?)\d\d?)?$/i;
-// Four digits could be a year, so they count only under a street: "Im Feld 4", "8400 Winterthur".
-const SHORT_POSTAL_CODE_AND_TOWN = /^(?:\d{4}|\d{3} \d\d) ?\D{3,30}$/;
-const STREET_AND_NUMBER = /^\D{4,40}\d{1,4}[a-zA-Z]?(?:[/-]\d{1,3}){0,2}$/;
-const REGION_AND_POSTAL_CODE = /^\D{0,30}\d{5,6}(?:-\d{4})?$/;
 const ADDRESSEE_PREFIX = new RegExp(
   String.raw`(?:^|[\n\f])${createTermPattern(ADDRESSEE_PREFIXES)}[.:]?\s{1,2}$`,
 );
-const MIN_ADDRESS_LINE_COUNT = 2;
-const MAX_ADDRESSEE_SEGMENT_COUNT = 5;
+const POSTAL_CODE_AND_TOWN =
+  /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4}-\d{3}) ?\D{3,30}(?:(?<=CEDEX ?)\d\d?)?$/i;
+const SHORT_POSTAL_CODE_AND_TOWN = /^(?:\d{4}|\d{3} \d\d) ?\D{3,30}$/;
+const REGION_AND_POSTAL_CODE = /^\D{0,30}\d{5,6}(?:-\d{4})?$/;
+const NAME_AND_NUMBER = /^\D{4,40}\d{1,4}[a-zA-Z]?(?:[/-]\d{1,3}){0,2}$/;
+const NUMBERS_AROUND_NAME = /^\d{3,5} \D{3,40} \d{1,4}$/;
 const YEAR = /^(?:19|20)\d\d$/;
 
 function getTextBefore({ foldedText }: AnalyzedText, { start }: AddressSegment): string {
@@ -37,86 +50,98 @@ export function hasAddressLabel(analysis: AnalyzedText, segment: AddressSegment)
   return labelKinds.includes('address') || labelKinds.includes('addressContext');
 }
 
-export function isLocality(segment: AddressSegment): boolean {
-  return segment.hasPostalCode || segment.hasPlainPostalCode || segment.isCountry;
-}
-
-function isStreetAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
-  const segment = block[index];
-  if (segment.hasNumber || analysis.isIdentityDocument) return true;
-  const [next, afterNext] = block.slice(index + 1, index + 3);
-  return (
-    [block[index - 1], next].some((other) =>
-      other?.tokens.every(({ kind }) => kind === 'number'),
-    ) ||
-    [next, afterNext].some((other) => other && isLocality(other)) ||
-    PLACE_PREPOSITION.test(getTextBefore(analysis, segment)) ||
-    hasAddressLabel(analysis, segment)
-  );
+function hasOnlyNumbers(segment: AddressSegment | undefined): boolean {
+  return segment?.tokens.every(({ kind }) => kind === 'number') ?? false;
 }
 
 /** "12 Mill Hill" and "Via Roma 5" are streets, where "2 Hard Drive 500GB" is not. */
-function hasStreetWordOrder({ tokens }: AddressSegment): boolean {
+function hasStreetWordOrder({ segment: { tokens, hasAmbiguousStreet } }: Candidate): boolean {
   const firstWord = tokens.find(({ kind }) => kind !== 'number' && kind !== 'particle');
   const lastToken = tokens[tokens.length - 1];
-  if (firstWord && isAmbiguousStreetType(firstWord) && firstWord.isLowerCase) return true;
-  if (lastToken.kind === 'number')
-    return firstWord !== undefined && isAmbiguousStreetType(firstWord);
-  return tokens[0].kind === 'number' && isAmbiguousStreetType(lastToken);
+  if (!hasAmbiguousStreet || !firstWord) return false;
+  const isTypeFirst =
+    isAmbiguousStreetType(firstWord) && (firstWord.isLowerCase || lastToken.kind === 'number');
+  return isTypeFirst || (tokens[0].kind === 'number' && isAmbiguousStreetType(lastToken));
 }
 
-function isNumberedNameAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number) {
-  const segment = block[index];
-  if (segment.hasAmbiguousStreet && hasStreetWordOrder(segment)) return true;
-  if (hasAddressLabel(analysis, segment)) return true;
-  const following = block.slice(index + 1, index + 4);
-  if (following.some(({ isCountry }) => isCountry)) return true;
-  const [text, nextText = ''] = [segment, ...following].map((part) =>
-    getSpanText(analysis.text, part),
-  );
-  if (POSTAL_CODE_AND_TOWN.test(text)) return true;
-  if (STREET_AND_NUMBER.test(text) && SHORT_POSTAL_CODE_AND_TOWN.test(nextText)) return true;
-
+/** "at Kalda 18". The more the segment looks like a street, the more prepositions count. */
+function followsPreposition({ segment, textBefore, following }: Candidate): boolean {
   const numbers = segment.tokens.filter(({ kind }) => kind === 'number');
   if (numbers.every(({ foldedText }) => YEAR.test(foldedText))) return false;
   const isSpecific = numbers.length > 1 || segment.hasAmbiguousStreet || following.some(isLocality);
-  const preposition = isSpecific ? PLACE_PREPOSITION : STREET_PREPOSITION;
-  return preposition.test(getTextBefore(analysis, segment));
+  return (isSpecific ? PLACE_PREPOSITION : STREET_PREPOSITION).test(textBefore);
 }
 
-/** "Chapel Hill, North Carolina 27514", "Redmond WA, 98052", "Pune - 411001". */
-function endsTownLine({ text }: AnalyzedText, block: AddressSegment[], index: number): boolean {
-  const segment = block[index];
-  if (index < 2 || block[index - 1].hasNumber) return false;
-  if (segment.link !== 'comma' && block[index - 1].link !== 'comma') return false;
-  return REGION_AND_POSTAL_CODE.test(getSpanText(text, segment));
-}
-
-/** The lines under "Ms Imogen Hale" or "Bill to: Imogen Hale" are an address, known words or not. */
-function isUnderAddressee(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
-  const lineCount = block
-    .slice(1, MAX_ADDRESSEE_SEGMENT_COUNT)
-    .filter(({ link }) => link === 'line').length;
-  return (
+const GENERAL_RULES: AnchorRule[] = [
+  // "Flat 3", "SL7 3RS"
+  ({ segment }) => segment.hasUnit || segment.hasPostalCode,
+  // "the corner of Elm and Fifth"
+  ({ following, textBefore }) =>
+    following[0]?.link === 'conjunction' && INTERSECTION.test(textBefore),
+  // The end of "88 Fox Run, Chapel Hill, North Carolina 27514"
+  ({ block, index, segment, text }) =>
+    index >= 2 &&
+    !block[index - 1].hasNumber &&
+    [segment.link, block[index - 1].link].includes('comma') &&
+    REGION_AND_POSTAL_CODE.test(text),
+  // Two or more lines under "Ms Imogen Hale" or "Bill to: Imogen Hale"
+  ({ analysis, block, index, segment, following }) =>
     index === 1 &&
-    block[index].link === 'line' &&
-    lineCount >= MIN_ADDRESS_LINE_COUNT &&
-    ADDRESSEE_PREFIX.test(getTextBefore(analysis, block[0]))
-  );
-}
+    segment.link === 'line' &&
+    following.some(({ link }) => link === 'line') &&
+    ADDRESSEE_PREFIX.test(getTextBefore(analysis, block[0])),
+  // "Address: Rose Cottage"
+  ({ analysis, segment, textBefore }) =>
+    textBefore.trimEnd().endsWith(':') &&
+    !segment.isExcluded &&
+    analysis.findNumberLabels(segment).includes('address'),
+];
 
-/** True when the segment at `index` shows that `block`, a run of linked segments, has an address. */
+const STREET_RULES: AnchorRule[] = [
+  // "12 High Street", or any street on an identity document
+  ({ analysis, segment }) => segment.hasNumber || analysis.isIdentityDocument,
+  // "Calle Mayor, 15"
+  ({ block, index }) => hasOnlyNumbers(block[index - 1]) || hasOnlyNumbers(block[index + 1]),
+  // "High Street, Leeds, LS1 4AB"
+  ({ following }) => following.some(isLocality),
+  // "in Baker Street"
+  ({ textBefore }) => PLACE_PREPOSITION.test(textBefore),
+  ({ analysis, segment }) => hasAddressLabel(analysis, segment),
+];
+
+const NUMBERED_NAME_RULES: AnchorRule[] = [
+  hasStreetWordOrder,
+  followsPreposition,
+  // "Kalda 18, Tartu, Estonia"
+  ({ following }) => following.some(({ isCountry }) => isCountry),
+  // "75011 Paris", "00-950 Warszawa"
+  ({ text }) => POSTAL_CODE_AND_TOWN.test(text),
+  // "Im Feld 4, 8400 Winterthur": alone, four digits could be a year
+  ({ analysis, text, following }) =>
+    following.length > 0 &&
+    NAME_AND_NUMBER.test(text) &&
+    SHORT_POSTAL_CODE_AND_TOWN.test(getSpanText(analysis.text, following[0])),
+  // "50103 Kalda 18, Tartu"
+  ({ text, following }) => NUMBERS_AROUND_NAME.test(text) && following[0]?.hasNumber === false,
+  ({ analysis, segment }) => hasAddressLabel(analysis, segment),
+];
+
+/** True when the segment at `index` is evidence enough that `block` holds an address. */
 export function isAnchor(analysis: AnalyzedText, block: AddressSegment[], index: number): boolean {
   const segment = block[index];
-  if (segment.hasUnit || segment.hasPostalCode) return true;
-  if (block[index + 1]?.link === 'conjunction' && getIntersectionPrefixLength(analysis, segment)) {
-    return true;
-  }
-  if (endsTownLine(analysis, block, index) || isUnderAddressee(analysis, block, index)) return true;
-  if (segment.hasStreet) return isStreetAnchor(analysis, block, index);
-  if (segment.isExcluded) return false;
-  if (segment.isNumberedName) return isNumberedNameAnchor(analysis, block, index);
-  // A form's field holds an address even if it has no number: "Address: Rose Cottage, Elm".
-  const isFieldValue = getTextBefore(analysis, segment).trimEnd().endsWith(':');
-  return isFieldValue && analysis.findNumberLabels(segment).includes('address');
+  const candidate: Candidate = {
+    analysis,
+    block,
+    index,
+    segment,
+    text: getSpanText(analysis.text, segment),
+    textBefore: getTextBefore(analysis, segment),
+    following: block.slice(index + 1, index + 1 + FOLLOWING_SEGMENT_COUNT),
+  };
+  const matchesAny = (rules: AnchorRule[]) => rules.some((rule) => rule(candidate));
+  return (
+    matchesAny(GENERAL_RULES) ||
+    (segment.hasStreet && matchesAny(STREET_RULES)) ||
+    (segment.isNumberedName && !segment.isExcluded && matchesAny(NUMBERED_NAME_RULES))
+  );
 }

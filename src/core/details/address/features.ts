@@ -2,9 +2,10 @@ import { states } from 'mrz';
 import { getMonthsByName } from '../../dates/monthNames';
 import { countDigits, hasDigit } from '../../text/characters';
 import { foldCharacters } from '../../text/foldCharacters';
-import { createTermSet } from '../../text/vocabulary';
+import { createTermPattern, createTermSet } from '../../text/vocabulary';
 import { NUMBERED_NOUNS } from '../vocabulary/commonWords';
 import { COUNTRY_NAMES, POSTAL_CODE_FORMATS } from '../vocabulary/regions';
+import { NUMBERED_STREET_SUFFIXES } from '../vocabulary/streets';
 import type { Segment } from './segments';
 import { isAmbiguousStreetType, type Token } from './tokens';
 
@@ -40,6 +41,10 @@ const POSTAL_CODE = new RegExp(
 const MILITARY_POSTAL_CODE = /\b[adf]po a[aep] \d{5}/;
 const PLAIN_POSTAL_CODE =
   /^(?:[a-z]{1,2}-?)?(?:\d{3,6}|\d{2,5}-\d{3,4})$|^[a-z]{1,2}\d[a-z\d]?\d[a-z]{2}$/;
+// Hungarian shortens "utca" to "u.".
+const NUMBERED_STREET = new RegExp(
+  String.raw`(?:${createTermPattern(NUMBERED_STREET_SUFFIXES)}| u)(?<!^gate) (?!19\d\d|20\d\d)\d{1,4}[a-z]?$`,
+);
 const POST_BOX = /\b(?:p ?[o0]|post|post office|gpo) box \d|\bunit \d{1,5} box \d/;
 
 const MAX_WORD_COUNT = 7;
@@ -77,7 +82,7 @@ export function describeSegment(text: string, segment: Segment): AddressSegment 
   return {
     ...segment,
     hasNumber: hasDigit(foldedText),
-    hasStreet: hasStreet(tokens),
+    hasStreet: hasStreet(tokens) || NUMBERED_STREET.test(foldedText),
     hasAmbiguousStreet: tokens.some(isAmbiguousStreetType) && words.length > 1,
     hasUnit:
       POST_BOX.test(foldedText) ||
@@ -90,4 +95,8 @@ export function describeSegment(text: string, segment: Segment): AddressSegment 
       words.some((word) => isProperName(word) && !isNumberedNoun(word)),
     isExcluded: words.length > MAX_WORD_COUNT || isPhoneNumber,
   };
+}
+
+export function isLocality(segment: AddressSegment): boolean {
+  return segment.hasPostalCode || segment.hasPlainPostalCode || segment.isCountry;
 }

@@ -26,6 +26,12 @@ function isStreetLine(segment: AddressSegment): boolean {
   return segment.hasStreet || segment.hasAmbiguousStreet || segment.isNumberedName;
 }
 
+function isPostalLine(segment: AddressSegment): boolean {
+  return (
+    segment.hasPostalCode || (segment.hasPlainPostalCode && !segment.hasUnit && !segment.hasStreet)
+  );
+}
+
 /** A house number or a building on its own, before the street: "27", "Orchard House", "Block C". */
 function isBuilding({ tokens, hasAmbiguousStreet }: AddressSegment): boolean {
   const [{ kind, foldedText }] = tokens;
@@ -60,29 +66,29 @@ function findLastIndex(
   block: AddressSegment[],
   anchorIndex: number,
 ): number {
-  const anchor = block[anchorIndex];
   let lastIndex = anchorIndex;
   let plainCount = 0;
-  let isComplete = anchor.hasPostalCode;
+  let { hasStreet, hasPostalCode } = block[anchorIndex];
   for (let index = anchorIndex + 1; index < block.length; index++) {
     const segment = block[index];
     if (segment.isExcluded || plainCount > MAX_BRIDGED_SEGMENT_COUNT) break;
     if (segment.link === 'conjunction') return index === anchorIndex + 1 ? index : lastIndex;
-    const isEvidence = segment.hasUnit || isLocality(segment) || isStreetLine(segment);
-    if (segment.isCountry || (!isComplete && isEvidence)) {
+    const isMissingStreet = !hasStreet && isStreetLine(segment);
+    const isEvidence =
+      segment.hasUnit || segment.hasStreet || isLocality(segment) || isMissingStreet;
+    if (segment.isCountry || (isEvidence && !hasPostalCode)) {
       lastIndex = index;
       plainCount = 0;
-      isComplete ||=
-        segment.hasPostalCode ||
-        (segment.hasPlainPostalCode && !segment.hasUnit && !segment.hasStreet);
-    } else if (segment.link === 'blankLine') {
-      break;
-    } else if (
-      ++plainCount <= MAX_PLAIN_SEGMENT_COUNT &&
-      (!isComplete || segment.link === 'comma' || analysis.isIdentityDocument)
-    ) {
-      lastIndex = index;
+      if (isMissingStreet && segment.hasNumber) hasStreet = true;
+      if (isPostalLine(segment)) hasPostalCode = true;
+      continue;
     }
+
+    if (segment.link === 'blankLine') break;
+    plainCount++;
+    // The postal code ends an address, unless a region follows it on its line or on a card.
+    const canContinue = !hasPostalCode || segment.link === 'comma' || analysis.isIdentityDocument;
+    if (canContinue && plainCount <= MAX_PLAIN_SEGMENT_COUNT) lastIndex = index;
   }
   return lastIndex;
 }

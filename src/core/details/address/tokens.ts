@@ -42,6 +42,8 @@ const TOKEN_PATTERN = new RegExp(
 // ZIP+4, and Brazilian and Portuguese postal codes, have more digits than other address numbers.
 const LONG_POSTAL_CODE = /^\d{4,5}-\d{3,4}$/;
 const MAX_NUMBER_DIGIT_COUNT = 6;
+// A zero in place of "O" or "Ö".
+const MISREAD_NAME = /^[a-z]{1,2}0[a-z]{2}$/;
 // Recognition has no "ß", and puts one or two other letters in its place.
 const COMPOUND_STREET = new RegExp(
   `^.{3,40}(?:${createTermPattern(STREET_SUFFIXES)}|stra[^dgnt]{1,2}e)$`,
@@ -73,7 +75,7 @@ function classifyWord(word: string, foldedWord: string, style: LineStyle): Token
   const termKind = TERM_SETS.find(([, terms]) => terms.has(foldedWord))?.[0];
   if (termKind) return termKind;
   if (canBeName && COMPOUND_STREET.test(foldedWord)) return 'compoundStreet';
-  if (hasDigit(word)) {
+  if (hasDigit(word) && !MISREAD_NAME.test(foldedWord)) {
     const isShort = countDigits(word) <= MAX_NUMBER_DIGIT_COUNT;
     return isShort || LONG_POSTAL_CODE.test(foldedWord) ? 'number' : 'stopWord';
   }

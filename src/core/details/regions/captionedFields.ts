@@ -36,6 +36,8 @@ const MAX_GAP_BESIDE = 5;
 /** The assumed size of a value that was not seen, in heights of its caption. */
 const UNREAD_VALUE_WIDTH = 11;
 const UNREAD_VALUE_HEIGHT = 1.8;
+// Japanese writes "born" after the date.
+const TRAILING_CAPTION = /日 ?生/;
 // Three lower-case words in a row make a sentence: "report any change of address".
 const SENTENCE = /(?:^| )[a-z]{2,20} [a-z]{2,20} [a-z]{2,20}(?: |$)/;
 
@@ -106,13 +108,14 @@ function findAddressField(page: IdentityPage, caption: Caption): Detail[] {
 
 /** Under the caption when there is room for a value, and otherwise beside it. */
 function getUnreadValueBox(page: IdentityPage, { line, box }: Caption): Box {
+  const lineText = getSpanText(page.layout.text, line);
   const w = UNREAD_VALUE_WIDTH * box.h;
   const h = UNREAD_VALUE_HEIGHT * box.h;
-  const isBeside =
-    getSpanText(page.layout.text, line).endsWith(':') || findLineBelow(page, line, box);
-  return isBeside
-    ? { x: line.box.x + line.box.w, y: box.y + (box.h - h) / 2, w, h }
-    : { x: box.x - box.h / 2, y: box.y + box.h, w, h };
+  const y = box.y + (box.h - h) / 2;
+  if (TRAILING_CAPTION.test(lineText)) return { x: box.x - w, y, w, h };
+  if (lineText.includes(':') || findLineBelow(page, line, box))
+    return { x: box.x + box.w, y, w, h };
+  return { x: box.x - box.h / 2, y: box.y + box.h, w, h };
 }
 
 function findMissingField(page: IdentityPage, category: FieldCategory): Detail[] {

@@ -1,4 +1,5 @@
-import { getBoxCenter, padBox, uniteBoxes, type Box } from '../../geometry';
+import { getBoxArea, getBoxCenter, padBox, uniteBoxes, type Box } from '../../geometry';
+import { clamp } from '../../math';
 import type { Detail } from '../../model';
 import { findOverlappingSpans, getSpanText } from '../../text/spans';
 import { convertToPage, getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
@@ -28,6 +29,9 @@ const SIDE_MARGIN = 0.7;
 const UNBROKEN_CAPITALS = /^[A-Z\d<>]{14}/;
 // A page of text that merely looks machine-readable is hidden line by line instead.
 const MAX_ZONE_COUNT = 8;
+/** As a fraction of the zone's area. */
+const MAX_EXCESS_AREA = 0.35;
+const MAX_SLICE_COUNT = 6;
 
 function getCharacterWidth({ text, box }: Fragment): number {
   return box.w / text.length;
@@ -91,7 +95,16 @@ function findMisreadParts(layout: PageLayout, zone: Box, row: Fragment): Box[] {
   });
 }
 
-function createZone(layout: PageLayout, fragments: Fragment[]): Detail {
+/** Stored boxes are upright, and one around a skewed zone would also cover the fields above it. */
+function sliceSkewedBox(box: Box, angle: number): Box[] {
+  const uprightBox = convertToPage(box, angle);
+  const excess = getBoxArea(uprightBox) / getBoxArea(box) - 1;
+  const sliceCount = clamp(Math.ceil(excess / MAX_EXCESS_AREA), 1, MAX_SLICE_COUNT);
+  const w = box.w / sliceCount;
+  return Array.from({ length: sliceCount }, (_, index) => ({ ...box, x: box.x + index * w, w }));
+}
+
+function coverZone(layout: PageLayout, fragments: Fragment[]): Detail[] {
   const [longest] = [...fragments].sort((a, b) => b.text.length - a.text.length);
   const characterWidth = getCharacterWidth(longest);
   const format = findMrzFormat(fragments);
@@ -101,14 +114,14 @@ function createZone(layout: PageLayout, fragments: Fragment[]): Detail {
   const rows = uniteBoxes([...fragments.map(({ box }) => box), ...expectedBoxes]);
   const zone = uniteBoxes([rows, ...findMisreadParts(layout, rows, longest)]);
   const paddedZone = padTextBox(padBox(zone, SIDE_MARGIN * characterWidth, 0), longest.box.h);
-  return {
+  return sliceSkewedBox(paddedZone, longest.angle).map((slice) => ({
     category: 'idNumber',
-    box: normalizeFrameBox(paddedZone, longest.angle, layout.size),
+    box: normalizeFrameBox(slice, longest.angle, layout.size),
     matchedText: fragments.map(({ text }) => text).join('\n'),
-  };
+  }));
 }
 
-/** One detail for each machine-readable zone, including the rows and tails that were not read. */
+/** Covers each machine-readable zone, including the rows and tails that were not read. */
 export function findMrzZones(layout: PageLayout, mrzLines: readonly MrzLine[]): Detail[] {
   const fragments = mrzLines
     .map((mrzLine) => locateFragment(layout, mrzLine))
@@ -117,5 +130,5 @@ export function findMrzZones(layout: PageLayout, mrzLines: readonly MrzLine[]): 
     );
   return splitWhere(fragments, (upper, lower) => !isSameZone(upper, lower))
     .slice(0, MAX_ZONE_COUNT)
-    .map((zoneFragments) => createZone(layout, zoneFragments));
+    .flatMap((zoneFragments) => coverZone(layout, zoneFragments));
 }

@@ -1,20 +1,26 @@
-import { clampBox, getBoxArea, getIntersectionArea, padBox, type Box } from '../../geometry';
+import { clampBox, getBoxArea, getIntersectionArea, type Box } from '../../geometry';
 import type { Detail, PageRecognition } from '../../model';
+import { getVerticalOverlap } from '../layout/frame';
 
 /** As fractions of the detected box. */
 interface Margins {
   side: number;
   top: number;
   bottom: number;
-  /** Covered on every side, even over text. */
-  minimum: number;
 }
 
-const MARGINS: Record<'face' | 'barcode', Margins> = {
+/** The `core` is covered even over text, and the `full` margins where there is none. */
+const MARGINS: Record<'face' | 'barcode', { core: Margins; full: Margins }> = {
   // A face box runs from the brows to the chin; the portrait adds hair, ears and neck.
-  face: { side: 0.45, top: 0.75, bottom: 0.55, minimum: 0.15 },
-  // A barcode's box can be a fifth short, and error correction restores much from what is left.
-  barcode: { side: 0.25, top: 0.25, bottom: 0.25, minimum: 0.02 },
+  face: {
+    core: { side: 0.15, top: 0.35, bottom: 0.1 },
+    full: { side: 0.45, top: 0.75, bottom: 0.55 },
+  },
+  // A barcode's box can be a fifth short, and what is left may still decode.
+  barcode: {
+    core: { side: 0.02, top: 0.02, bottom: 0.02 },
+    full: { side: 0.25, top: 0.25, bottom: 0.25 },
+  },
 };
 
 const MIN_TEXT_CONFIDENCE = 0.8;
@@ -44,11 +50,14 @@ export function findPictures({ faces, barcodes, textBlocks }: PageRecognition): 
     ({ text, confidence }) => confidence >= MIN_TEXT_CONFIDENCE && text.length >= MIN_TEXT_LENGTH,
   );
   const createDetail = (category: keyof typeof MARGINS, detectedBox: Box): Detail => {
-    const { minimum } = MARGINS[category];
-    const core = padBox(detectedBox, minimum * detectedBox.w, minimum * detectedBox.h);
-    const grownBox = legibleBlocks.reduce(
-      (box, block) => avoidText(box, core, block.box),
-      addMargins(detectedBox, MARGINS[category]),
+    const core = addMargins(detectedBox, MARGINS[category].core);
+    // Text beside the picture comes first: cutting a side for it often spares the top.
+    const textBoxes = legibleBlocks
+      .map(({ box }) => box)
+      .sort((a, b) => getVerticalOverlap(b, core) - getVerticalOverlap(a, core));
+    const grownBox = textBoxes.reduce(
+      (box, textBox) => avoidText(box, core, textBox),
+      addMargins(detectedBox, MARGINS[category].full),
     );
     return { category, box: clampBox(grownBox), matchedText: null };
   };

@@ -45,6 +45,12 @@ export const STREET_SUFFIXES: Vocabulary = {
     vænget, katu, kuja, polku, ntie, braut, vegur, stræti, straeti`,
 };
 
+/** Endings that name a street only before a house number: "Nerudova 12". */
+export const NUMBERED_STREET_SUFFIXES: Vocabulary = {
+  slavic: 'ova, eva, ska, cka, ského, skiego',
+  nordic: 'gate',
+};
+
 /** Parts of a building and post boxes, which with a number are an address by themselves. */
 export const UNIT_TYPES: Vocabulary = {
   en: 'apt, apartment, suite, ste, flat, pobox, postbox, psc, pmb',
