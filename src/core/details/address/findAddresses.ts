@@ -4,8 +4,8 @@ import { splitWhere } from '../splitWhere';
 import { maskSpans } from '../text/maskSpans';
 import type { AnalyzedText } from '../types';
 import { AMBIGUOUS_LABELS } from '../vocabulary/regions';
-import { getIntersectionPrefixLength, hasAddressLabel, isAnchor, isLocality } from './anchors';
-import { describeSegment, type AddressSegment } from './features';
+import { getIntersectionPrefixLength, hasAddressLabel, isAnchor } from './anchors';
+import { describeSegment, isLocality, type AddressSegment } from './features';
 import { groupSegments } from './segments';
 import { tokenizeAddressText } from './tokens';
 
@@ -102,7 +102,10 @@ function getStart(analysis: AnalyzedText, segment: AddressSegment): number {
   if (index === -1) return segment.start;
   const { kind, start } = tokens[index];
   const isHouseNumber =
-    kind === 'number' && segment.hasStreet && tokens[index + 1]?.kind !== 'trailingStreetType';
+    kind === 'number' &&
+    segment.hasStreet &&
+    index < tokens.length - 1 &&
+    tokens[index + 1].kind !== 'trailingStreetType';
   return isHouseNumber || kind === 'leadingStreetType' || kind === 'unitType'
     ? start
     : segment.start;
