@@ -1,6 +1,9 @@
-import { normalizeSigns } from '../text/characters';
+import { convertToFrame } from '../details/layout/frame';
 import { getBoxCenter, scaleBox, uniteBoxes, type Box } from '../geometry';
-import type { PageRecognition, TextBlock, TextWord } from '../model';
+import { getMedian } from '../math';
+import type { PageRecognition, TextWord } from '../model';
+import { findBest } from '../scoring';
+import { normalizeSigns } from '../text/characters';
 
 /** A run of text that belongs together, with its box in pixels. */
 export interface CardLine {
@@ -27,16 +30,15 @@ export function sliceLine(line: CardLine, text: string): CardLine {
   return { ...line, text: text.trim(), box: { ...line.box, x, w: text.length * characterWidth } };
 }
 
-function splitIntoColumns(
-  { words, box, confidence }: TextBlock,
-  page: PageRecognition,
-): CardLine[] {
-  const { w, h } = scaleBox(box, page);
-  const fontSize = Math.min(w, h);
+/** `words` have pixel boxes in the frame in which the card's text is horizontal. */
+function splitIntoColumns(words: readonly TextWord[], confidence: number): CardLine[] {
+  const { w, h } = uniteBoxes(words.map((word) => word.box));
+  // A vertical line's font size is its width.
+  const fontSize = Math.min(w, h, Math.max(...words.map((word) => word.box.h)));
   const columns: TextWord[][] = [];
   for (const [index, word] of words.entries()) {
     const previous = words[index - 1]?.box;
-    const gap = previous ? (word.box.x - previous.x - previous.w) * page.width : Infinity;
+    const gap = previous ? word.box.x - previous.x - previous.w : Infinity;
     if (gap > MIN_COLUMN_GAP * fontSize) columns.push([word]);
     else columns[columns.length - 1].push(word);
   }
@@ -44,18 +46,29 @@ function splitIntoColumns(
     text: normalizeSigns(column.map((word) => word.text).join(' '))
       .slice(0, MAX_LINE_LENGTH)
       .replace(SPACED_LETTERS, (letters) => letters.replaceAll(' ', '')),
-    box: scaleBox(uniteBoxes(column.map((word) => word.box)), page),
+    box: uniteBoxes(column.map((word) => word.box)),
     fontSize,
     confidence,
   }));
 }
 
+/** The card's lines from top to bottom. A card whose edges were not found may lie at an angle. */
 export function listCardLines(page: PageRecognition): CardLine[] {
+  const angle = findBest(page.textBlocks, (block) => block.text.length)?.angle ?? 0;
+  const straightenWord = ({ text, box }: TextWord) => ({
+    text,
+    box: convertToFrame(scaleBox(box, page), angle),
+  });
   return page.textBlocks
-    .flatMap((block) => splitIntoColumns(block, page))
+    .flatMap(({ words, confidence }) => splitIntoColumns(words.map(straightenWord), confidence))
     .flatMap((line) => line.text.split(SEPARATOR).map((text) => sliceLine(line, text)))
     .filter((line) => line.text !== '')
-    .slice(0, MAX_LINE_COUNT);
+    .slice(0, MAX_LINE_COUNT)
+    .sort((a, b) => a.box.y - b.box.y);
+}
+
+export function getRelativeSize({ fontSize }: CardLine, lines: readonly CardLine[]): number {
+  return fontSize / getMedian(lines.map((line) => line.fontSize));
 }
 
 function isAligned(a: Box, b: Box, tolerance: number): boolean {
@@ -86,7 +99,7 @@ export function isRightOf(line: CardLine, left: CardLine, maxGap: number): boole
   );
 }
 
-/** `lines` are in reading order, so the first line below is the nearest. */
+/** `lines` run from top to bottom, so the first line below is the nearest. */
 export function findLineBelow(lines: readonly CardLine[], upper: CardLine): CardLine | undefined {
   return lines.find((line) => isDirectlyBelow(line, upper));
 }

@@ -6,20 +6,35 @@ import { findEmail, listDomainOwners, repairEmail } from './findEmail';
 import { findName } from './findName';
 import { findPhone } from './findPhone';
 import { findTitle } from './findTitle';
-import { isDescriptiveLine } from './lineTraits';
-import { removeCredentials } from './personName';
+import { containsCommonName, isDescriptiveLine, jobTitles } from './lineTraits';
+import { isCredential, removeCredentials } from './personName';
 import { splitMixedLine } from './splitMixedLine';
 import type { CardContext } from './types';
 
-const STRAY_MARKS = /[®™©]|^[\s.,:;*_~·-]+|[\s:;*_~·]+$/g;
+// Recognition reads a sign that it does not know as a question mark.
+const STRAY_MARKS = /[®™©?]|^[\s.,:;*_~·-]+|[\s:;*_~·]+$/g;
+const JOINED_WORDS = /(?<=[A-Za-z][a-z]{2})(?<!Mac)(?=[A-Z][a-z.])/g;
 
 function listDescriptiveLines(lines: readonly CardLine[]): CardLine[] {
   return lines.filter((line) => isDescriptiveLine(line.text));
 }
 
+/** Brands join words on purpose, so only a name or a title is split. */
+function restoreSpaces(text: string): string {
+  const spacedText = text.replace(JOINED_WORDS, ' ');
+  return containsCommonName(spacedText) || jobTitles.hasTerm(spacedText) ? spacedText : text;
+}
+
 function cleanLine(line: CardLine): CardLine {
   if (!isDescriptiveLine(line.text)) return line;
-  return { ...line, text: repairMisreadings(line.text.replace(STRAY_MARKS, '')) };
+  return { ...line, text: restoreSpaces(repairMisreadings(line.text.replace(STRAY_MARKS, ''))) };
+}
+
+function removeTrailingCredentials(title: string): string {
+  return title
+    .split(',')
+    .filter((part, index) => index === 0 || !isCredential(part.trim()))
+    .join(',');
 }
 
 function excludePhrase(context: CardContext, phrase: Phrase | undefined): CardContext {
@@ -45,7 +60,7 @@ export function extractCardFields(page: PageRecognition): CardFields {
   const name = removeCredentials(namePhrase?.text ?? '');
   return {
     name,
-    title: titlePhrase?.text ?? '',
+    title: removeTrailingCredentials(titlePhrase?.text ?? ''),
     company,
     phone: findPhone(lines),
     email: repairEmail(email, `${name} ${company}`),

@@ -1,5 +1,5 @@
 import { hasDigit } from '../text/characters';
-import { clamp, getMedian } from '../math';
+import { clamp } from '../math';
 import {
   countLetters,
   hasBusinessWord,
@@ -12,7 +12,9 @@ import { findBest, getWeightedScore } from '../scoring';
 import { getDomainSimilarity } from './addressSimilarity';
 import {
   createPhrase,
+  getRelativeSize,
   getSizeUniformity,
+  isDirectlyBelow,
   listPhrases,
   type CardLine,
   type Phrase,
@@ -33,11 +35,12 @@ const WEIGHTS = {
   hasLegalForm: 5,
   hasInstitutionWord: 4,
   hasBusinessWord: 2.5,
-  extraSize: 1.5,
+  extraSize: 2.5,
   joinedLineCount: 0.2,
   hasOtherScript: -2,
   isGeneric: -3,
   isDepartment: -3,
+  isTagline: -1.5,
   hasTitleWord: -3,
   isProse: -3,
   isPlace: -2,
@@ -54,10 +57,6 @@ const MAX_LOGO_LINE_WORD_COUNT = 2;
 const MAX_FRAGMENT_LETTER_COUNT = 2;
 const MIN_CERTAIN_CONFIDENCE = 0.75;
 const OPEN_JOINT = /(?:&|\b(?:the|of|and|for|de))\n|\n(?:&|(?:of|and)\b)/i;
-
-function getRelativeSize({ fontSize }: CardLine, { lines }: CardContext): number {
-  return fontSize / getMedian(lines.map((line) => line.fontSize));
-}
 
 /** Whether `second` continues the name that `first` begins, as in a logo set on two lines. */
 function isOneName(first: CardLine, second: CardLine, context: CardContext): boolean {
@@ -78,7 +77,7 @@ function isOneName(first: CardLine, second: CardLine, context: CardContext): boo
     getSizeUniformity(pair) >= MIN_SIZE_UNIFORMITY &&
     pair.lines.every(
       (line) =>
-        getRelativeSize(line, context) >= MIN_LOGO_SIZE &&
+        getRelativeSize(line, context.lines) >= MIN_LOGO_SIZE &&
         listWordKeys(line.text).length <= MAX_LOGO_LINE_WORD_COUNT,
     );
   return (
@@ -91,9 +90,17 @@ function isOneName(first: CardLine, second: CardLine, context: CardContext): boo
   );
 }
 
+function isBelowLogo(phrase: Phrase, { descriptiveLines }: CardContext): boolean {
+  return descriptiveLines.some(
+    (line) =>
+      isDirectlyBelow(phrase.lines[0], line) && line.fontSize >= MIN_LOGO_SIZE * phrase.fontSize,
+  );
+}
+
 function scoreCompany(phrase: Phrase, name: Phrase | undefined, context: CardContext): number {
   const { text } = phrase;
   const isLegalName = hasLegalForm(text);
+  const isLarge = getRelativeSize(phrase, context.lines) >= MIN_LOGO_SIZE;
   const isInstitution = !isLegalName && hasInstitutionWord(text);
   return getWeightedScore(WEIGHTS, {
     isCandidate: true,
@@ -101,14 +108,16 @@ function scoreCompany(phrase: Phrase, name: Phrase | undefined, context: CardCon
     hasLegalForm: isLegalName,
     hasInstitutionWord: isInstitution,
     hasBusinessWord: !isLegalName && !isInstitution && hasBusinessWord(text),
-    extraSize: clamp(getRelativeSize(phrase, context) - 1, 0, 1),
+    extraSize: clamp(getRelativeSize(phrase, context.lines) - 1, 0, 1),
     joinedLineCount: phrase.lines.length - 1,
     hasOtherScript: name !== undefined && !hasSameScript(text, name.text),
     isGeneric: isGenericName(text),
     isDepartment: departmentWords.hasTerm(text),
+    isTagline: !isLegalName && !isInstitution && isBelowLogo(phrase, context),
     hasTitleWord: !isLegalName && jobTitles.hasTerm(text),
-    isProse: proseWords.hasTerm(text),
-    isPlace: !isLegalName && (hasStreetWord(text) || (hasDigit(text) && text.includes(' '))),
+    isProse: !isLarge && proseWords.hasTerm(text),
+    isPlace:
+      !isLegalName && !isLarge && (hasStreetWord(text) || (hasDigit(text) && text.includes(' '))),
     isFragment: countLetters(text) <= MAX_FRAGMENT_LETTER_COUNT,
     isUncertain: phrase.confidence < MIN_CERTAIN_CONFIDENCE,
   });

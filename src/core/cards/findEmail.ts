@@ -5,7 +5,7 @@ import { listWordKeys } from './lineTraits';
 import { DOMAIN_SUFFIXES, MAIL_PROVIDERS } from './vocabulary/contactLabels';
 
 const SUFFIX = `(?:${DOMAIN_SUFFIXES.join('|')})`;
-const EMAIL_LABEL = /\be[ -]?mai[l1i]\b ?[:.-]?(?!\w*@?\.?com\b)|\be-mai[l1i]/i;
+const EMAIL_LABEL = /(?<![\w@.])(?:e-mai[l1i]|e ?mai[l1i]\b)(?!@) ?[:.-]?/i;
 const INITIAL_LABEL = /^E[.-]?(?=[a-z][a-z\d._-]*@)/;
 const EMAIL = /([a-z\d][\w.+'-]{0,63})@([a-z\d-]{1,63}(?:\.[a-z\d-]{1,63}){0,5})/i;
 const WEBSITE = new RegExp(
@@ -14,6 +14,7 @@ const WEBSITE = new RegExp(
 );
 const SHARED_MAILBOX =
   /^(?:info|contact|office|sales|hello|admin|mail|support|enquiries|service)@/i;
+const MISREAD_INITIAL_L = /^[I1](?!nfo)(?=[a-z.])/;
 const MIN_REPAIR_LENGTH = 3;
 
 const mailProviders = createTermSet(MAIL_PROVIDERS);
@@ -24,7 +25,7 @@ function restorePunctuation(text: string): string {
     .replace(EMAIL_LABEL, ' ')
     .replace(/ ?(?:@|(?<=\w ?)[©®](?= ?[a-z\d-]+\.)|[[(]at[\])]) ?/i, '@')
     .replace(/(?<=\w\w) ?([._]) ?(?=[\w.-]*@)/g, '$1')
-    .replace(new RegExp(String.raw`(?<=@[\w.-]+) ?[., ] ?(?=${SUFFIX}\b)`, 'gi'), '.')
+    .replace(new RegExp(String.raw`(?<=@[\w.-]+) ?[., ] ?(?=${SUFFIX}\b|(?:co|ac)[.,])`, 'gi'), '.')
     .replace(/(?<=@[\w.-]+) ?[.,] ?(?=[a-z]{2}\b|[a-z]+\.[a-z]{2,3}$)(?!www)/g, '.')
     .replace(new RegExp(String.raw`(?<=@[\w-]+)(?=${SUFFIX}$)`, 'i'), '.');
 }
@@ -59,6 +60,7 @@ export function findEmail(
 
 /** Respells the parts of `email` that differ from a word of `printedText` only by lookalike characters. */
 export function repairEmail(email: string, printedText: string): string {
+  const withInitial = /^L/i.test(printedText) ? email.replace(MISREAD_INITIAL_L, 'l') : email;
   return listWordKeys(printedText)
     .filter((word) => word.length >= MIN_REPAIR_LENGTH && /^[a-z]+$/.test(word))
     .reduce((address, word) => {
@@ -66,7 +68,7 @@ export function repairEmail(email: string, printedText: string): string {
       const end = start + word.length;
       const isMisread = start >= 0 && /\d|[a-z]I|^I[a-z]/.test(address.slice(start, end));
       return isMisread ? address.slice(0, start) + word + address.slice(end) : address;
-    }, email);
+    }, withInitial);
 }
 
 /** "cs.northport.ac.uk" is owned by "northport". */

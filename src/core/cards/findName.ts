@@ -1,21 +1,21 @@
 import { CJK, hasLowerCase, hasUpperCase, LETTERS } from '../text/characters';
-import { createTermSet } from '../text/vocabulary';
-import { clamp, getMedian } from '../math';
+import { clamp } from '../math';
 import { hasBusinessWord, hasInstitutionWord, hasLegalForm, hasStreetWord } from '../organizations';
 import { findBest, getWeightedScore } from '../scoring';
 import { getDomainSimilarity, getMailboxSimilarity } from './addressSimilarity';
 import {
   findLineBelow,
+  getRelativeSize,
   getSizeUniformity,
   isRightOf,
   listPhrases,
   type CardLine,
   type Phrase,
 } from './cardLines';
-import { departmentWords, jobAreas, jobTitles, listWordKeys, proseWords } from './lineTraits';
+import { containsCommonName, departmentWords, jobAreas, jobTitles, proseWords } from './lineTraits';
 import { isSurnameParticle, removeCredentials, splitPersonName } from './personName';
 import type { CardContext } from './types';
-import { CJK_SURNAME_INITIALS, COMMON_NAMES } from './vocabulary/commonNames';
+import { CJK_SURNAME_INITIALS } from './vocabulary/commonNames';
 
 const WEIGHTS = {
   isNameShaped: 2,
@@ -44,8 +44,6 @@ const NAME_WORD = new RegExp(String.raw`^["(]?[${LETTERS}][${LETTERS}.'-]*[,")]?
 const CJK_NAME = new RegExp(`^(?:[${CJK}] ?){2,5}$`);
 const INITIAL = /(?:^| )[A-Z](?:\.| )/;
 const CONNECTOR = /\b(?:the|of|and|for|in)\b/i;
-
-const commonNames = createTermSet(COMMON_NAMES);
 
 /** The name without honorifics, degrees and particles. */
 function listNameWords(text: string): string[] {
@@ -98,10 +96,9 @@ function scoreName(phrase: Phrase, { lines, email, domainOwners }: CardContext):
   const text = removeCredentials(phrase.text);
   const isCjkName = CJK_NAME.test(text);
   const words = isCjkName ? [] : listNameWords(text);
-  const medianFontSize = getMedian(lines.map((line) => line.fontSize));
   const hasCommonName = isCjkName
     ? CJK_SURNAME_INITIALS.includes(text[0])
-    : listWordKeys(text).some((word) => commonNames.has(word));
+    : containsCommonName(text);
   return getWeightedScore(WEIGHTS, {
     isNameShaped: true,
     mailboxSimilarity: getMailboxSimilarity(words.join(' '), email),
@@ -109,7 +106,7 @@ function scoreName(phrase: Phrase, { lines, email, domainOwners }: CardContext):
     hasHonorificOrDegree: text !== phrase.text || splitPersonName(text).prefix !== '',
     hasInitial: INITIAL.test(text),
     isNextToTitle: isNextToTitle(phrase, lines),
-    extraSize: clamp(phrase.fontSize / medianFontSize - 1, 0, 1),
+    extraSize: clamp(getRelativeSize(phrase, lines) - 1, 0, 1),
     domainSimilarity: hasCommonName ? 0 : getDomainSimilarity(text, domainOwners),
     isSingleWord: words.length === 1,
     isLong: words.length > MAX_USUAL_WORD_COUNT,

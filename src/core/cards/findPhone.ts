@@ -18,7 +18,7 @@ const KIND_SCORES: Record<NumberKind | 'unlabeled', number> = {
 };
 const WEIGHTS = { isShort: -2.5, hasExtension: -1.5 };
 const MIN_DIGIT_COUNT = 7;
-const MAX_DIGIT_COUNT = 20;
+const MAX_DIGIT_COUNT = 15;
 const MIN_FULL_DIGIT_COUNT = 9;
 // In multiples of the font size.
 const MAX_LABEL_GAP = 6;
@@ -48,6 +48,14 @@ function isLabelLine({ text }: CardLine): boolean {
   return text.length <= MAX_LABEL_LENGTH && countDigits(text) === 0;
 }
 
+/** A run of digits that is too long for one number is two, so it is cut at the gap nearest its middle. */
+function takeFirstNumber(run: string): string {
+  if (countDigits(run.replace(EXTENSION, '')) <= MAX_DIGIT_COUNT) return run;
+  const gaps = findPatternSpans(run, /[ /]/g);
+  const gap = findBest(gaps, ({ start }) => -Math.abs(start - run.length / 2), -Infinity);
+  return run.slice(0, gap?.start).replace(/\D+$/, '');
+}
+
 function listNumbers(line: CardLine, lines: readonly CardLine[]) {
   const labelLines = lines.filter(isLabelLine);
   const before = labelLines.filter((label) => isRightOf(line, label, MAX_LABEL_GAP)).at(-1);
@@ -55,10 +63,9 @@ function listNumbers(line: CardLine, lines: readonly CardLine[]) {
   const text = line.text
     .replace(NOT_A_PHONE, ';')
     .replace(MISREAD_DIGIT, (letter) => (/o/i.test(letter) ? '0' : '1'));
-  const spans = findPatternSpans(text, PHONE_NUMBER).filter((span) => {
-    const digitCount = countDigits(getSpanText(text, span));
-    return digitCount >= MIN_DIGIT_COUNT && digitCount <= MAX_DIGIT_COUNT;
-  });
+  const spans = findPatternSpans(text, PHONE_NUMBER).filter(
+    (span) => countDigits(getSpanText(text, span)) >= MIN_DIGIT_COUNT,
+  );
 
   const leadingKinds = spans.map(({ start }, index) => {
     const label = text.slice(spans[index - 1]?.end ?? 0, start).slice(-MAX_LABEL_LENGTH);
@@ -70,7 +77,10 @@ function listNumbers(line: CardLine, lines: readonly CardLine[]) {
   });
   // A label between two numbers belongs to the second, unless the line ends with a label too.
   const kinds = !leadingKinds[0] && trailingKinds.at(-1) ? trailingKinds : leadingKinds;
-  return spans.map((span, index) => ({ text: getSpanText(text, span), kind: kinds[index] }));
+  return spans.map((span, index) => ({
+    text: takeFirstNumber(getSpanText(text, span)),
+    kind: kinds[index],
+  }));
 }
 
 /** The number that reaches the person most directly, as printed. A fax number is never used. */

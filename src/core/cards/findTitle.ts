@@ -19,7 +19,7 @@ const WEIGHTS = {
   hasAreaWord: 2,
   followsName: 3.5,
   precedesName: 1.5,
-  hasOtherScript: -3,
+  hasOtherScript: -4,
   domainSimilarity: -3,
   isOrganization: -4,
   isDepartment: -3,

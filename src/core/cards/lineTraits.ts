@@ -2,11 +2,14 @@ import { CJK_CHARACTER, getAlphanumerics } from '../text/characters';
 import { countLetters, hasLegalForm, isAddressLine, isContactLine } from '../organizations';
 import { foldText } from '../text/foldText';
 import { createTermMatcher } from '../text/termMatcher';
+import { createTermSet } from '../text/vocabulary';
+import { COMMON_NAMES } from './vocabulary/commonNames';
 import { NUMBER_LABELS, WEB_LABELS } from './vocabulary/contactLabels';
 import { DEPARTMENT_WORDS, JOB_AREAS, JOB_TITLES, PROSE_WORDS } from './vocabulary/jobTitles';
 
 const MIN_LETTER_COUNT = 2;
 
+const commonNames = createTermSet(COMMON_NAMES);
 const contactLabels = createTermMatcher(WEB_LABELS, ...Object.values(NUMBER_LABELS));
 export const jobTitles = createTermMatcher(JOB_TITLES);
 export const jobAreas = createTermMatcher(JOB_AREAS);
@@ -30,6 +33,10 @@ export function listWordKeys(text: string): string[] {
     .split(/[\s.,&-]+/)
     .map(getComparisonKey)
     .filter(Boolean);
+}
+
+export function containsCommonName(text: string): boolean {
+  return listWordKeys(text).some((word) => commonNames.has(word));
 }
 
 export function hasSameScript(a: string, b: string): boolean {

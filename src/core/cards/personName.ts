@@ -26,7 +26,7 @@ function getTermKey(word: string): string {
   return foldCharacters(word).replace(/[.,()®]/g, '');
 }
 
-function isCredential(word: string): boolean {
+export function isCredential(word: string): boolean {
   // "Ma" and "Do" are surnames; "MA" and "D.O." are degrees.
   return credentials.has(getTermKey(word)) && !/^[A-Z][aeo]$/.test(word);
 }

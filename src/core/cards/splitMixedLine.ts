@@ -6,6 +6,7 @@ import { sliceLine, type CardLine } from './cardLines';
 import { isNameShaped } from './findName';
 import { isDescriptiveLine, jobAreas, jobTitles } from './lineTraits';
 import type { CardContext } from './types';
+import { CJK_SURNAME_INITIALS } from './vocabulary/commonNames';
 
 type Clues = Pick<CardContext, 'email' | 'domainOwners'>;
 
@@ -18,6 +19,7 @@ const MIN_SIMILARITY = 0.8;
 const MIN_FIELD_LETTER_COUNT = 4;
 const PUNCTUATION = /, ?| - | at | @ /g;
 const SPACE = / /g;
+const AFTER_CJK_NAME = new RegExp(`(?<=^[${CJK_SURNAME_INITIALS}][${CJK}]{1,3})`, 'g');
 const SCRIPT_CHANGE = new RegExp(`(?<=[${CJK}]) ?(?=[A-Z])|(?<=[A-Za-z.]) ?(?=[${CJK}])`, 'g');
 const CONTACT_START =
   /^(?:(?:tel|phone|ph|fax|cell|mobile|direct|office|e-?mail|[tpfmce])\b[.:]? ?)?(?:[+(]|\d{3}\D\d{3}|\S+@|www\.)/i;
@@ -42,8 +44,10 @@ function isCompanyName(text: string, { domainOwners }: Clues): boolean {
 }
 
 function startsWithTitle(text: string): boolean {
-  const [firstWord] = text.split(' ');
-  return jobTitles.hasTerm(firstWord) || (jobAreas.hasTerm(firstWord) && jobTitles.hasTerm(text));
+  return (
+    jobTitles.hasTerm(text) &&
+    [jobTitles, jobAreas].some((matcher) => matcher.findSpans(text)[0]?.start === 0)
+  );
 }
 
 const SPLIT_RULES: SplitRule[] = [
@@ -59,6 +63,8 @@ const SPLIT_RULES: SplitRule[] = [
     gap: SPACE,
     isBoundary: (left, right, clues) => startsWithTitle(right) && isHolderName(left, clues),
   },
+  // 王思远销售经理
+  { gap: AFTER_CJK_NAME, isBoundary: (left, right) => isFullName(left) && startsWithTitle(right) },
   // 部長 山田 太郎
   {
     gap: SPACE,

@@ -1,7 +1,7 @@
 import type { CardLine } from './cardLines';
 
 export interface CardContext {
-  /** In reading order. */
+  /** From top to bottom. */
   lines: CardLine[];
   /** Those of `lines` that can still be the name, title or company. */
   descriptiveLines: CardLine[];

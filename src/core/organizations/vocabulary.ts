@@ -54,7 +54,7 @@ export const BUSINESS_WORDS: Vocabulary = {
   creative:
     'studio, studios, media, design, designs, creative, photography, productions, entertainment, publishing, press, print, printing, graphics, gallery, interiors, events, music',
   trades:
-    'construction, builders, plumbing, electric, electrical, roofing, landscaping, cleaning, cleaners, repair, repairs, motors, motor, auto, automotive, garage, logistics, freight, transport, travel, tours, airlines, airways, taxi, parking, farm, farms',
+    'construction, builders, plumbing, electric, electrical, roofing, landscaping, garden, gardens, cleaning, cleaners, repair, repairs, motors, motor, auto, automotive, garage, logistics, freight, transport, travel, tours, airlines, airways, taxi, parking, farm, farms',
   health:
     'clinic, dental, dentistry, medical, health, healthcare, surgery, practice, veterinary, optical, opticians, fitness, yoga, salon, spa, barbers, barbershop',
   shops:
@@ -69,7 +69,7 @@ export const BUSINESS_WORDS: Vocabulary = {
 };
 
 export const STREET_WORDS: Vocabulary = {
-  en: 'street, st, road, rd, avenue, ave, boulevard, blvd, drive, lane, ln, way, court, place, plaza, square, parkway, pkwy, highway, hwy, terrace, suite, ste, floor, level, room, unit, lot, building, bldg, hall, mall, p o box, mail stop',
+  en: 'street, st, road, rd, avenue, ave, boulevard, blvd, drive, lane, ln, way, court, place, plaza, square, parkway, pkwy, highway, hwy, terrace, suite, ste, floor, level, room, unit, lot, building, bldg, hall, mall, shopping centre, shopping center, retail park, p o box, mail stop',
   europe:
     '*strasse, *straße, *strabe, *str., *weg, *platz, *allee, *gasse, *straat, *gatan, rue, chemin, quai, calle, avenida, paseo, camino, rua, via, viale, piazza, corso, ul., cad., sok., mah.',
   asia: 'jalan, jln, jl., lorong, taman, persiaran, lebuh, bandar, nagar, marg',

@@ -10,11 +10,13 @@ import { TOPIC_BY_KIND } from './vocabulary/folderTopics';
 const TITLE_SEPARATOR = ' – ';
 // Two names and a date stay within the maximum title length.
 const MAX_NAME_LENGTH = 48;
+// Part of a word, or half of a surrogate pair.
+const CUT_OFF_ENDING = / \S*$|[\ud800-\udbff]$/;
 
 function shortenName(name: string): string {
-  const characters = Array.from(name);
-  if (characters.length <= MAX_NAME_LENGTH) return name;
-  return characters.slice(0, MAX_NAME_LENGTH).join('').replace(/ \S*$/, '');
+  return name.length <= MAX_NAME_LENGTH
+    ? name
+    : name.slice(0, MAX_NAME_LENGTH).replace(CUT_OFF_ENDING, '');
 }
 
 /** Turns "GREENLEAF MARKET" into "Greenleaf Market". A single word or one without a vowel may be an acronym. */

@@ -32,6 +32,7 @@ export const JOB_TITLES: Vocabulary = {
 export const JOB_AREAS: Vocabulary = {
   rank: 'senior, junior, vice, deputy, managing, general, regional, area, emeritus, visiting, adjunct, staff',
   area: 'sales, marketing, business development, operations, human resources, customer service, customer success, public relations, support, accounts, account, finance, purchasing, procurement, administration, product, project, program, technical, corporate, r&d, vertrieb, einkauf, ventas, commercial',
+  cjk: '副, 总, 總, 高级, 资深, 資深, 首席, 销售, 銷售, 市场, 行銷, 业务, 業務, 产品, 產品, 项目, 專案, 客户, 区域, 财务, 営業',
 };
 
 /** A part of an organisation, which is neither a title nor the company. */
