@@ -1,4 +1,4 @@
-import { mapQuad, type Quad } from '../geometry';
+import type { Quad } from '../geometry';
 import type { Fragment } from './fragments';
 import type { Outline } from './outlines';
 import { getColorStep, getPixelIndex } from './pixels';
@@ -8,7 +8,7 @@ import {
   getPointAt,
   getPosition,
   getQuadSides,
-  intersectLines,
+  intersectSides,
   type Segment,
 } from './segments';
 import type { RgbaImage } from './types';
@@ -47,5 +47,5 @@ export function includePrintedBulges(image: RgbaImage, corners: Quad, outline: O
     );
     return createSegment(getPointAt(side, 0, offset), getPointAt(side, side.length, offset));
   });
-  return mapQuad(corners, (_, index) => intersectLines(sides[(index + 3) % 4], sides[index]));
+  return intersectSides(sides);
 }

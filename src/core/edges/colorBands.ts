@@ -1,5 +1,5 @@
 import { mapQuad, type Quad } from '../geometry';
-import type { Fragment } from './fragments';
+import { getMedianStep, sampleAlong, type Fragment } from './fragments';
 import { measureCell } from './printCells';
 import {
   createSegment,
@@ -25,6 +25,9 @@ const MAX_BAND_OVERRUN = 5;
 const MIN_BAND_COVERAGE = 0.65;
 /** An outer edge with a smaller step, in gray levels, may be wood grain. */
 const MIN_BAND_STEP = 70;
+/** A band's color, sampled this many pixels inside its edges, varies by few gray levels. */
+const BAND_MARGIN = 2;
+const MAX_BAND_VARIATION = 18;
 const PRINT_SAMPLE_FRACTIONS = [0.15, 0.25, 0.35, 0.45, 0.55, 0.65, 0.75, 0.85];
 const MIN_PRINT_SAMPLE_COUNT = 2;
 
@@ -49,6 +52,12 @@ function isTraced(edge: Segment, fragments: readonly Fragment[]): boolean {
   );
 }
 
+function hasUniformColor(image: RgbaImage, edge: Segment, depth: number): boolean {
+  const outerMargin = sampleAlong(image, edge, BAND_MARGIN);
+  const innerMargin = sampleAlong(image, edge, depth - BAND_MARGIN).reverse();
+  return getMedianStep(image, outerMargin, innerMargin) <= MAX_BAND_VARIATION;
+}
+
 function findBandEdge(
   image: RgbaImage,
   corners: Quad,
@@ -69,7 +78,7 @@ function findBandEdge(
       intersectLines(previousSide, fragment),
       intersectLines(fragment, nextSide),
     );
-    if (!isTraced(edge, parallelFragments)) continue;
+    if (!isTraced(edge, parallelFragments) || !hasUniformColor(image, edge, depth)) continue;
     const printSampleCount =
       countPrintSamples(image, edge, depth / 2) - countPrintSamples(image, edge, -depth / 2);
     if (fragment.step >= MIN_BAND_STEP || printSampleCount >= MIN_PRINT_SAMPLE_COUNT) return edge;

@@ -1,6 +1,9 @@
-import { scaleQuad, type Quad } from '../geometry';
-import { isSafeCrop } from './isSafeCrop';
+import type { Quad } from '../geometry';
+import { isCompleteOutline, isSafeCrop } from './isSafeCrop';
 import { locatePage } from './locatePage';
+import { locatePageByTint } from './locatePageByTint';
+import { measureCellGrid } from './printCells';
+import { normalizeQuad } from './segments';
 import type { RgbaImage } from './types';
 
 /** The long side, in pixels, of the frame that `detectCorners` expects. */
@@ -11,7 +14,10 @@ export const DETECTION_SIZE = 256;
  * lies outside that range), or null when there is no page or the image is already cropped.
  */
 export function detectCorners(image: RgbaImage): Quad | null {
-  const page = locatePage(image);
-  if (!page || !isSafeCrop(image, page.corners, page.outline)) return null;
-  return scaleQuad(page.corners, { width: 1 / image.width, height: 1 / image.height });
+  const cells = measureCellGrid(image);
+  const colorPage = locatePage(image, cells);
+  const isComplete = colorPage !== null && isCompleteOutline(colorPage.outline);
+  const candidates = isComplete ? [colorPage] : [locatePageByTint(image, cells), colorPage];
+  const page = candidates.find((candidate) => candidate && isSafeCrop(candidate, cells, image));
+  return page ? normalizeQuad(page.corners, image) : null;
 }

@@ -1,8 +1,17 @@
-import { FULL_FRAME, limitSize, type Quad } from '../geometry';
+import { FULL_FRAME, limitSize, scaleQuad, type Quad } from '../geometry';
 import { DETECTION_SIZE, detectCorners } from './detectCorners';
+import { refineCorners } from './refineCorners';
+import { normalizeQuad } from './segments';
 import type { PixelSource } from './types';
 
-/** Finds the page in a photo. Returns null when there is none, or the photo is already cropped. */
+/** Runs `detectCorners` on a photo, and refines its result at a higher resolution. */
 export function findPageCorners(source: PixelSource): Quad | null {
-  return detectCorners(source.sampleQuad(FULL_FRAME, limitSize(source.size, DETECTION_SIZE)));
+  const { size } = source;
+  const frame = source.sampleQuad(FULL_FRAME, limitSize(size, DETECTION_SIZE));
+  const corners = detectCorners(frame);
+  if (!corners) return null;
+  return normalizeQuad(
+    refineCorners(source, scaleQuad(corners, size), size.width / frame.width),
+    size,
+  );
 }

@@ -32,13 +32,18 @@ export interface Fragment extends Segment {
   stepColor: number[];
 }
 
-function sampleAlong(image: RgbaImage, segment: Segment, offset: number): number[] {
+/** Returns the indices of a few pixels along `segment`, `offset` pixels to its right. */
+export function sampleAlong(image: RgbaImage, segment: Segment, offset: number): number[] {
   return SAMPLE_FRACTIONS.map((fraction) =>
     getPixelIndex(image, getPointAt(segment, segment.length * fraction, offset)),
   );
 }
 
-function getMedianStep({ data }: RgbaImage, indices: number[], otherIndices: number[]): number {
+export function getMedianStep(
+  { data }: RgbaImage,
+  indices: number[],
+  otherIndices: number[],
+): number {
   return getMedian(indices.map((index, sample) => getColorStep(data, index, otherIndices[sample])));
 }
 

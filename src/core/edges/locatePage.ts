@@ -1,13 +1,15 @@
-import { isConvexQuad, rotateCorners, type Quad, type QuarterTurns } from '../geometry';
+import { rotateCorners, type Quad, type QuarterTurns } from '../geometry';
 import { includePrintedBulges } from './bulges';
 import { includeColorBands } from './colorBands';
 import { findCycles } from './cycles';
 import { fitCorners } from './fitCorners';
 import { selectFragments } from './fragments';
 import { linkFragments } from './links';
-import { selectOutline, type Outline } from './outlines';
+import { hasPageShape, type Outline } from './outlines';
+import type { Cell } from './printCells';
 import { createSegment } from './segments';
-import { selectTopSheet } from './topSheet';
+import { selectOutline } from './selectOutline';
+import { findTopSheet, isPile } from './topSheet';
 import { traceSegments } from './traceSegments';
 import type { RgbaImage } from './types';
 
@@ -31,15 +33,21 @@ function orderFromTopLeft(corners: Quad): Quad {
  * Finds the most page-like closed contour by contour grouping: traced edge fragments are the nodes
  * of a graph, plausible continuations are its links, and an outline is a cycle through any number
  * of them. Sides may therefore bend or have gaps; the corners are derived from the outline last.
+ * Edges are traced in `edgeImage`, a rendition of `image` with the same size.
  */
-export function locatePage(image: RgbaImage): LocatedPage | null {
-  const segments = traceSegments(image);
-  const fragments = selectFragments(image, segments);
-  const outline = selectOutline(findCycles(fragments, linkFragments(image, fragments)), image);
+export function locatePage(
+  image: RgbaImage,
+  cells: readonly Cell[],
+  edgeImage = image,
+): LocatedPage | null {
+  const fragments = selectFragments(edgeImage, traceSegments(edgeImage));
+  const cycles = findCycles(fragments, linkFragments(edgeImage, fragments));
+  const outline = selectOutline(cycles, cells, image);
   if (!outline) return null;
 
-  const sheet = selectTopSheet(outline, segments);
-  const sheetCorners = includePrintedBulges(image, fitCorners(sheet), sheet);
+  const sheetCorners = isPile(outline)
+    ? findTopSheet(image, outline)
+    : includePrintedBulges(image, fitCorners(outline), outline);
   const corners = includeColorBands(image, sheetCorners, fragments);
-  return isConvexQuad(corners) ? { corners: orderFromTopLeft(corners), outline } : null;
+  return hasPageShape(corners, image) ? { corners: orderFromTopLeft(corners), outline } : null;
 }

@@ -2,7 +2,7 @@ import type { Point } from '../geometry';
 import { clamp } from '../math';
 import type { RgbaImage } from './types';
 
-const BYTES_PER_PIXEL = 4;
+export const BYTES_PER_PIXEL = 4;
 /** Weight of squared chroma: white paper on a pale desk differs more in tint than in brightness. */
 const CHROMA_WEIGHT = 3;
 

@@ -1,12 +1,18 @@
-import type { Point } from '../geometry';
+import type { Point, Quad } from '../geometry';
 import { clamp } from '../math';
 import { getLuma } from './pixels';
+import { getInsideDistance, getQuadSides } from './segments';
 import type { RgbaImage } from './types';
 
-export const CELL_SIZE = 8;
+const CELL_SIZE = 8;
+const CELL_RADIUS = CELL_SIZE * Math.SQRT1_2;
 /** The gradient of print in its weakest direction: a fraction of the ground, plus noise in gray levels. */
 const MIN_RELATIVE_GRADIENT = 0.025;
 const GRADIENT_NOISE = 1;
+
+const MIN_PRINT_CELL_COUNT = 5;
+const MIN_PRINT_DENSITY = 0.25;
+const DESK_DENSITY_FACTOR = 2;
 
 export interface Cell {
   center: Point;
@@ -54,4 +60,31 @@ export function measureCellGrid(image: RgbaImage): Cell[] {
     }
   }
   return cells;
+}
+
+/** Splits `cells` by the clockwise quad `corners`, leaving out those that its sides cross. */
+export function partitionCells(cells: readonly Cell[], corners: Quad) {
+  const sides = getQuadSides(corners);
+  const inside: Cell[] = [];
+  const outside: Cell[] = [];
+  for (const cell of cells) {
+    const distance = getInsideDistance(sides, cell.center);
+    if (distance > CELL_RADIUS) inside.push(cell);
+    if (distance < -CELL_RADIUS) outside.push(cell);
+  }
+  return { inside, outside };
+}
+
+export function countPrintCells(cells: readonly Cell[]): number {
+  return cells.filter((cell) => cell.hasPrint).length;
+}
+
+/** True when `cells` hold clearly more print than the desk's own pattern in `deskCells` explains. */
+export function isPrintedRegion(cells: readonly Cell[], deskCells: readonly Cell[]): boolean {
+  const printCount = countPrintCells(cells);
+  const deskDensity = countPrintCells(deskCells) / Math.max(1, deskCells.length);
+  return (
+    printCount >= MIN_PRINT_CELL_COUNT &&
+    printCount / cells.length >= MIN_PRINT_DENSITY + DESK_DENSITY_FACTOR * deskDensity
+  );
 }

@@ -1,4 +1,12 @@
-import { getDistance, type Point, type Quad } from '../geometry';
+import {
+  FULL_FRAME,
+  getDistance,
+  mapQuad,
+  scaleQuad,
+  type Point,
+  type Quad,
+  type Size,
+} from '../geometry';
 import { getSum } from '../math';
 
 /** A directed line segment, in pixels. On a clockwise outline the page lies to its right. */
@@ -87,12 +95,27 @@ export function getQuadSides(quad: Quad): Segment[] {
   return quad.map((corner, index) => createSegment(corner, quad[(index + 1) % 4]));
 }
 
+/** The inverse of `getQuadSides`, for four lines that need not meet at their ends. */
+export function intersectSides(sides: readonly Segment[]): Quad {
+  return mapQuad(FULL_FRAME, (_, index) => intersectLines(sides[(index + 3) % 4], sides[index]));
+}
+
 /** Signed distance of `point` from the nearest of a clockwise quad's `sides`, positive inside. */
 export function getInsideDistance(sides: readonly Segment[], point: Point): number {
-  return Math.min(...sides.map((side) => getOffset(side, point)));
+  return Math.min(
+    getOffset(sides[0], point),
+    getOffset(sides[1], point),
+    getOffset(sides[2], point),
+    getOffset(sides[3], point),
+  );
 }
 
 /** Signed difference, in degrees, between `angle` and the nearest multiple of `period`. */
 export function wrapAngle(angle: number, period: number): number {
   return angle - period * Math.round(angle / period);
+}
+
+/** Converts a pixel quad to 0–1 of an image of the given size. */
+export function normalizeQuad(quad: Quad, { width, height }: Size): Quad {
+  return scaleQuad(quad, { width: 1 / width, height: 1 / height });
 }

@@ -1,25 +1,35 @@
-import { getDistance } from '../geometry';
-import { getSum } from '../math';
+import { createHomography, getDistance, projectPoint, rotateCorners, type Quad } from '../geometry';
+import { clamp } from '../math';
 import { isFrameSide, type Outline, type OutlineSide } from './outlines';
-import { getInsideDistance, getMidpoint, getTurnAngle, wrapAngle, type Segment } from './segments';
+import { getLuma, getPixelIndex } from './pixels';
+import {
+  createSegment,
+  getMidpoint,
+  getPointAt,
+  getPosition,
+  getTurnAngle,
+  intersectSides,
+  type Segment,
+} from './segments';
+import type { RgbaImage } from './types';
 
-/** Degrees by which the sheets of a pile are turned against each other. */
+/** Degrees by which the sheets of a pile are rotated against each other. */
 const MIN_SHEET_ROTATION = 5;
-const MAX_PRINT_ROTATION = 15;
+const MIN_CROSSING_COUNT = 2;
 /** Pixels. */
 const MIN_NOTCH_SIZE = 4;
-const MIN_PRINT_INSET = 4;
-const MIN_CROSSING_COUNT = 2;
 const MIN_NOTCH_COUNT = 2;
-const MIN_PRINT_ROTATION = 0.5;
+const PROFILE_SAMPLE_COUNT = 32;
+/** Limits luma differences, in gray levels, so that a pen on the page counts no more than print. */
+const MAX_PROFILE_STEP = 6;
 
 /** Where the edges of two sheets cross, the outline bends inward. */
 function hasCrossing({ fragments }: OutlineSide): boolean {
   return getTurnAngle(fragments[0], fragments[fragments.length - 1]) <= -MIN_SHEET_ROTATION;
 }
 
-/** A pile has a notch between its sheets' corners; a folded page also bends inward but has none. */
-function isPile({ sides }: Outline): boolean {
+/** A pile has notches between its sheets' corners; a folded page also bends inward but has none. */
+export function isPile({ sides }: Outline): boolean {
   if (sides.some(isFrameSide)) return false;
   const notches = sides.filter(({ fragments, end }, index) =>
     [fragments[fragments.length - 1].end, sides[(index + 1) % 4].fragments[0].start].some(
@@ -31,32 +41,52 @@ function isPile({ sides }: Outline): boolean {
   );
 }
 
-/** The mean angle, in degrees clockwise, between the lines printed inside `outline` and its sides. */
-function getPrintRotation({ sides }: Outline, segments: readonly Segment[]): number {
-  const lines = segments
-    .filter((segment) => getInsideDistance(sides, getMidpoint(segment)) >= MIN_PRINT_INSET)
-    .map((segment) => ({
-      weight: segment.length ** 2,
-      angle: getSum(sides.map((side) => wrapAngle(getTurnAngle(side, segment), 90))) / sides.length,
-    }))
-    .filter(({ angle }) => Math.abs(angle) <= MAX_PRINT_ROTATION);
-  if (lines.length === 0) return 0;
-  return (
-    getSum(lines.map(({ weight, angle }) => weight * angle)) /
-    getSum(lines.map(({ weight }) => weight))
+/** Completes the sheet whose edge is the `getEdge` fragment of each side with a crossing. */
+function completeSheet({ sides }: Outline, getEdge: (side: OutlineSide) => Segment): Quad {
+  return intersectSides(
+    sides.map((side, index) => {
+      const edge = getEdge(side);
+      const oppositeSide = sides[(index + 2) % 4];
+      if (hasCrossing(side) || !hasCrossing(oppositeSide)) return edge;
+      // This edge may be the other sheet's. Both sheets pass through the middle of the side.
+      const [x, y] = getPointAt(edge, getPosition(edge, getMidpoint(side)));
+      const { direction } = getEdge(oppositeSide);
+      return createSegment([x, y], [x - direction[0], y - direction[1]]);
+    }),
   );
 }
 
-/** Reduces the outline of an untidy pile to the fragments of the sheet whose print is visible. */
-export function selectTopSheet(outline: Outline, segments: readonly Segment[]): Outline {
-  if (!isPile(outline)) return outline;
-  const rotation = getPrintRotation(outline, segments);
-  if (Math.abs(rotation) < MIN_PRINT_ROTATION) return outline;
-  // On each side the sheet that is turned clockwise comes first.
-  const sides = outline.sides.map((side) =>
-    hasCrossing(side)
-      ? { ...side, fragments: rotation > 0 ? side.fragments.slice(0, 1) : side.fragments.slice(-1) }
-      : side,
-  );
-  return { ...outline, sides };
+/** The energy of the row projection profile, which peaks when print runs along the quad's top. */
+function getRowAlignment(image: RgbaImage, corners: Quad): number {
+  const homography = createHomography(corners);
+  const sampleLuma = (column: number, row: number) => {
+    const point = projectPoint(homography, [
+      column / PROFILE_SAMPLE_COUNT,
+      row / PROFILE_SAMPLE_COUNT,
+    ]);
+    return getLuma(image.data, getPixelIndex(image, point));
+  };
+  let energy = 0;
+  for (let row = 2; row < PROFILE_SAMPLE_COUNT; row++) {
+    let rowStep = 0;
+    for (let column = 1; column < PROFILE_SAMPLE_COUNT; column++) {
+      const step = sampleLuma(column, row) - sampleLuma(column, row - 1);
+      rowStep += clamp(step, -MAX_PROFILE_STEP, MAX_PROFILE_STEP);
+    }
+    energy += rowStep ** 2;
+  }
+  return energy;
+}
+
+function getPrintAlignment(image: RgbaImage, corners: Quad): number {
+  return getRowAlignment(image, corners) + getRowAlignment(image, rotateCorners(corners, 1));
+}
+
+/** Returns the corners of the sheet in an untidy pile that the visible print is aligned with. */
+export function findTopSheet(image: RgbaImage, pile: Outline): Quad {
+  const clockwiseSheet = completeSheet(pile, ({ fragments }) => fragments[0]);
+  const otherSheet = completeSheet(pile, ({ fragments }) => fragments[fragments.length - 1]);
+  return getPrintAlignment(image, clockwiseSheet) >= getPrintAlignment(image, otherSheet)
+    ? clockwiseSheet
+    : otherSheet;
 }
