@@ -4,9 +4,9 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { PAGE_MARGIN } from '@/components/viewer/viewport';
 import { getBoxCenter, getCoverage } from '@/core/geometry';
 import { renderRedaction } from '@/imaging/renderRedaction';
-import { startRecognition } from '@/store/recognitionStore';
 import { LETTER_LINES, pressButton, renderScanRoute } from './renderScanRoute';
 
+jest.mock('expo-contacts', () => ({}));
 jest.mock('@/imaging/renderRedaction', () => ({
   renderRedaction: jest.fn(async () => ({ bytes: Uint8Array.of(1) })),
 }));
@@ -15,23 +15,29 @@ const DISPLAY_SIDE = 400;
 const NAME_BOX = LETTER_LINES[0].words[2].box;
 const EMAIL_BOX = LETTER_LINES[1].words[2].box;
 
+/** Query results and gesture callbacks are delivered through timers. */
+function flushTimers() {
+  return act(() => jest.advanceTimersByTimeAsync(100));
+}
+
 async function renderRedact(options?) {
-  await renderScanRoute('/redact', options);
+  const result = await renderScanRoute('/redact', options);
   const side = DISPLAY_SIDE + 2 * PAGE_MARGIN;
   fireEvent(await screen.findByTestId('page-viewer'), 'layout', {
     nativeEvent: { layout: { width: side, height: side } },
   });
+  await flushTimers();
+  return result;
 }
 
 function getTouch([x, y]) {
   return { x: PAGE_MARGIN + x * DISPLAY_SIDE, y: PAGE_MARGIN + y * DISPLAY_SIDE };
 }
 
-/** Gesture callbacks are attached, and call back into React, through timers. */
 async function fireGesture(testId, events) {
-  await act(() => jest.runOnlyPendingTimersAsync());
+  await flushTimers();
   fireGestureHandler(getByGestureTestId(testId), events);
-  await act(() => jest.runOnlyPendingTimersAsync());
+  await flushTimers();
 }
 
 async function applyAndGetRender() {
@@ -90,17 +96,26 @@ it('lets a screen reader hide text from the list', async () => {
   expect(await screen.findByLabelText('Added by you: Signed by Rivera')).toBeChecked();
 });
 
-it.each(['pending', 'failed'])('does not present a %s page as clean', async (ocrStatus) => {
-  await renderRedact({ ocrStatus });
+it('presents a failed page as not checked', async () => {
+  await renderRedact({ ocrStatus: 'failed' });
 
   expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
 });
 
+it('presents a page as not checked until its recognition finishes', async () => {
+  const { finishRecognition } = await renderRedact({ ocrStatus: 'pending' });
+  expect(screen.getByText('Not checked yet')).toBeOnTheScreen();
+
+  finishRecognition();
+
+  expect(await screen.findByText('1 detail found')).toBeOnTheScreen();
+});
+
 it('extends "Hide all" to details that are found afterwards', async () => {
-  await renderRedact({ ocrStatus: 'pending' });
+  const { finishRecognition } = await renderRedact({ ocrStatus: 'pending' });
   await pressButton('Hide all');
 
-  act(startRecognition);
+  finishRecognition();
 
   expect(await screen.findByLabelText('E-mail: 1 of 1 hidden')).toBeOnTheScreen();
 });

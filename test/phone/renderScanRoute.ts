@@ -10,19 +10,29 @@ export const LETTER_LINES = [
   createTextBlock('Write to alex@mail.example', { x: 0.1, y: 0.4, w: 0.65, h: 0.04 }),
 ];
 
-/** Renders `route` of a scan with one square page, which holds `LETTER_LINES`. */
-export function renderScanRoute(route, { ocrStatus = 'done', mode = 'document', seed } = {}) {
+/**
+ * Renders `route` of a scan with one square page, which holds `LETTER_LINES`. A pending page stays
+ * pending until `finishRecognition` is called.
+ */
+export async function renderScanRoute(route, { ocrStatus = 'done', mode = 'document', seed } = {}) {
   const recognitionEngines = createStandInEngines({ textBlocks: LETTER_LINES });
-  return renderApp(`/scan/${SCAN_ID}${route}`, {
+  let finishRecognition;
+  if (ocrStatus === 'pending') {
+    const faces = new Promise((resolve) => (finishRecognition = () => resolve([])));
+    recognitionEngines.faceDetector.detect = () => faces;
+  }
+
+  const storage = await renderApp(`/scan/${SCAN_ID}${route}`, {
     services: { recognitionEngines },
-    async seed(storage) {
+    async seed(emptyStorage) {
       const isDone = ocrStatus === 'done';
       const page = { width: 1000, height: 1000, ocrStatus: isDone ? 'pending' : ocrStatus };
-      await seedScan(storage, { id: SCAN_ID, mode, pages: [page] });
-      if (isDone) await recognizePendingPages(storage, recognitionEngines);
-      await seed?.(storage);
+      await seedScan(emptyStorage, { id: SCAN_ID, mode, pages: [page] });
+      if (isDone) await recognizePendingPages(emptyStorage, recognitionEngines);
+      await seed?.(emptyStorage);
     },
   });
+  return { storage, finishRecognition };
 }
 
 export async function pressButton(name) {

@@ -5,6 +5,7 @@ import { addHiddenWord } from '@/services/hiddenWords';
 import { renderApp } from './renderApp';
 import { pressButton, renderScanRoute, SCAN_ID } from './renderScanRoute';
 
+jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('@/imaging/renderRedaction', () => ({
   renderRedaction: async () => ({ bytes: Uint8Array.of(1) }),
@@ -58,7 +59,7 @@ it('adds a tag', async () => {
 });
 
 it('deletes the scan after a confirmation', async () => {
-  const storage = await renderScanRoute('/');
+  const { storage } = await renderScanRoute('/');
 
   await pressButton('Delete');
   await screen.findByText('Cancel');
