@@ -2,8 +2,8 @@ export { decodeFrame, decodePhoto } from './photoDecoder';
 export {
   findPhotoCorners,
   processPhoto,
-  warmUpProcessing,
   type ImportedPhoto,
   type ImportOptions,
 } from './processPhoto';
 export { renderFilterPreviews, renderPage } from './renderPage';
+export { warmUpProcessing } from './warmUp';

@@ -11,11 +11,11 @@ import {
 import type { PageRegion } from './pageShader';
 import { analyzePage, renderAnalyzedPage, type PageAppearance } from './renderPage';
 import { createPixelSource, sampleQuad } from './sampling';
-import { loadImage, renderImage, runWithDisposalAsync } from './toolkit';
+import { loadImage, runWithDisposalAsync } from './toolkit';
 import type { DecodedPhoto } from './types';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 const DEFAULT_APPEARANCE: PageAppearance = { shadowRemoved: true, filter: 'color' };
-const WARM_UP_SIZE = { width: 96, height: 128 };
 
 export interface ImportOptions {
   mode: ScanMode;
@@ -44,12 +44,13 @@ function createPagePixelSource({ photo, corners, size }: PageRegion): PixelSourc
   };
 }
 
-async function extractPage(
+export async function extractPage(
   photo: SkImage,
   { mode, detectEdges, appearance = DEFAULT_APPEARANCE, onStep }: ImportOptions,
 ): Promise<Omit<ImportedPhoto, 'original'>> {
   onStep?.('edges');
   const corners = (detectEdges ? findPageCorners(createPixelSource(photo)) : null) ?? FULL_FRAME;
+  await yieldToEventLoop();
   onStep?.('render');
   const analyzedPage = analyzePage(photo, corners, mode);
   return {
@@ -66,26 +67,16 @@ async function extractPage(
 /** Turns a photo into a page, and disposes of `photo.image`. */
 export function processPhoto(photo: DecodedPhoto, options: ImportOptions): Promise<ImportedPhoto> {
   return runWithDisposalAsync(async (track) => {
-    const [original, extractedPage] = await Promise.all([
-      photo.encodeOriginal(),
-      extractPage(track(photo.image), options),
-    ]);
-    return { original, ...extractedPage };
+    const original = photo.encodeOriginal();
+    const extractedPage = extractPage(track(photo.image), options);
+    // The image must outlive both tasks, even if one of them fails early.
+    await Promise.allSettled([original, extractedPage]);
+    return { original: await original, ...(await extractedPage) };
   });
 }
 
 export function findPhotoCorners(originalUri: string): Promise<Quad | null> {
   return runWithDisposalAsync(async (track) =>
     findPageCorners(createPixelSource(track(await loadImage(originalUri)))),
-  );
-}
-
-/** Processes a blank photo, which starts the codecs, opens the GPU surface and compiles the shader. */
-export async function warmUpProcessing(): Promise<void> {
-  await runWithDisposalAsync((track) =>
-    extractPage(track(renderImage(WARM_UP_SIZE, () => {})), {
-      mode: 'document',
-      detectEdges: true,
-    }),
   );
 }

@@ -11,6 +11,7 @@ import type { Size } from '@/core/geometry';
 import { runWithDisposalAsync } from './disposal';
 import { BYTES_PER_PIXEL, createCpuSurface, createImage, readArea } from './pixels';
 import { fillWithShader } from './sampling';
+import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
 const MAX_TEXTURE_SIDE = 4096;
@@ -44,10 +45,6 @@ function drawAndRead(surface: SkSurface, size: Size, draw: (canvas: SkCanvas) =>
   draw(canvas);
   canvas.restore();
   return readArea(canvas, size);
-}
-
-function yieldToEventLoop(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve, 0));
 }
 
 async function renderInBands(

@@ -7,4 +7,3 @@ export { inspectPhoto, MAX_PHOTO_MEGAPIXELS, type PhotoProblem } from './inspect
 export { getStoredPhotoSize, limitPixelCount, ORIGINAL_JPEG_QUALITY } from './photoSize';
 export type * from './types';
 export { findQualityIssues } from './quality/findQualityIssues';
-export { measureSharpness } from './quality/sharpness';

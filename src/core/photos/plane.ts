@@ -11,7 +11,11 @@ export function createPlane({ width, height }: Size): Plane {
 }
 
 export function mapPlane(plane: Plane, transform: (value: number, index: number) => number): Plane {
-  return { ...plane, values: plane.values.map(transform) };
+  // A plain loop is several times faster than Uint8Array's own `map`.
+  const values = plane.values.slice();
+  for (let index = 0; index < values.length; index++)
+    values[index] = transform(values[index], index);
+  return { ...plane, values };
 }
 
 export function createBorderMask({ width, height }: Size): Uint8Array {
@@ -26,9 +30,11 @@ export function getLuma(red: number, green: number, blue: number): number {
 
 export function createLumaPlane(image: RgbaImage): Plane {
   const { data } = image;
-  return mapPlane(createPlane(image), (_, index) =>
-    getLuma(data[4 * index], data[4 * index + 1], data[4 * index + 2]),
-  );
+  const plane = createPlane(image);
+  for (let offset = 0; offset < data.length; offset += 4) {
+    plane.values[offset / 4] = getLuma(data[offset], data[offset + 1], data[offset + 2]);
+  }
+  return plane;
 }
 
 export function mergeToLuma([red, green, blue]: Plane[]): Plane {

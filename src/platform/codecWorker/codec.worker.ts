@@ -2,15 +2,9 @@ import { expose, transfer } from 'comlink';
 import type { RgbaImage } from '@/core/edges';
 import { limitSize, type Size } from '@/core/geometry';
 import { getStoredPhotoSize, type PhotoFile } from '@/core/photos';
+import { createContext } from '@modules/recognition/src/web/canvas';
 
 type Bytes = Uint8Array<ArrayBuffer>;
-
-function createContext({ width, height }: Size): OffscreenCanvasRenderingContext2D {
-  const canvas = new OffscreenCanvas(width, height);
-  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
-  if (!context) throw new Error(`getContext failed for a ${width} × ${height} canvas`);
-  return context;
-}
 
 /** Frees the canvas's pixels without waiting for garbage collection. */
 function releaseContext({ canvas }: OffscreenCanvasRenderingContext2D): void {
@@ -26,9 +20,6 @@ async function rasterizeSource(
   if (!bitmap) return null;
   const { width, height } = getOutputSize(bitmap);
   const context = createContext({ width, height });
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, width, height);
-  context.imageSmoothingQuality = 'medium';
   context.drawImage(bitmap, 0, 0, width, height);
   const { buffer } = context.getImageData(0, 0, width, height).data;
   bitmap.close();

@@ -3,7 +3,7 @@ import { inspectPhoto } from '@/core/photos';
 import { messages } from '@/i18n';
 import type { ImportedPhoto, ImportOptions } from '@/imaging/photos';
 import { readLocalUri } from '@/platform/readLocalUri';
-import { queuePhotoTask } from './imagingModule';
+import { loadImaging, queuePhotoTask } from './imagingModule';
 
 export interface PhotoSource {
   uri: string;
@@ -31,7 +31,12 @@ export function importPhoto(
   });
 }
 
+let warmUp: Promise<void> | undefined;
+
 /** Call while the user is still choosing a photo. A failure is left for the import to report. */
 export function warmUpPhotoImport(): Promise<void> {
-  return queuePhotoTask((imaging) => imaging.warmUpProcessing()).catch(() => {});
+  warmUp ??= loadImaging()
+    .then((imaging) => imaging.warmUpProcessing())
+    .catch(() => {});
+  return warmUp;
 }

@@ -34,5 +34,5 @@ export function isBlurred(page: PixelSource, luma: Plane, mode: ScanMode): boole
         height: PATCH_SIDE,
       }),
     );
-  return measureSharpness(...patches) < MIN_SHARPNESS;
+  return measureSharpness(patches) < MIN_SHARPNESS;
 }

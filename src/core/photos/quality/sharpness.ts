@@ -34,9 +34,9 @@ export function measureTile({ width, values }: Plane, tile: Box) {
 
 /**
  * Returns the share of an edge's contrast that is crossed within one pixel: near 1 when sharp, and
- * falling with blur along either axis. It does not depend on exposure. A blank image scores 1.
+ * falling with blur along either axis. It does not depend on exposure. Blank images score 1.
  */
-export function measureSharpness(...images: RgbaImage[]): number {
+export function measureSharpness(images: RgbaImage[]): number {
   const tiles = images
     .map(createLumaPlane)
     .flatMap((luma) => listTiles(luma, TILE_SIDE).map((tile) => measureTile(luma, tile)))
