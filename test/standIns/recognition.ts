@@ -1,5 +1,8 @@
-import type { Box } from '@/core/geometry';
-import type { PageRecognition, RecognitionEngines, TextBlock } from '@/core/model';
+import { getCoverage, rotateBox, type Box } from '@/core/geometry';
+import type { ImageRegion, PageRecognition, RecognitionEngines, TextBlock } from '@/core/model';
+import { FULL_REGION, mapBlockBoxes, rotateBlocks } from '@/core/recognition';
+
+const MIN_VISIBLE_SHARE = 0.9;
 
 type PageContent = Partial<Pick<PageRecognition, 'textBlocks' | 'faces' | 'barcodes'>>;
 
@@ -20,6 +23,28 @@ export function createTextBlock(text: string, box: Box): TextBlock {
   return { text, box, words, angle: 0, confidence: 1 };
 }
 
+function isVisible(box: Box, region: ImageRegion): boolean {
+  return (region.w === 1 && region.h === 1) || getCoverage(box, region) >= MIN_VISIBLE_SHARE;
+}
+
+function mapIntoCrop({ x, y, w, h }: Box, crop: Box): Box {
+  return { x: (x - crop.x) / crop.w, y: (y - crop.y) / crop.h, w: w / crop.w, h: h / crop.h };
+}
+
+function getBlocksInRegion(blocks: TextBlock[], region = FULL_REGION): TextBlock[] {
+  const visibleBlocks = blocks
+    .filter((block) => isVisible(block.box, region))
+    .map((block) => mapBlockBoxes(block, (box) => mapIntoCrop(box, region)));
+  return rotateBlocks(visibleBlocks, region.quarterTurns);
+}
+
+function getBoxesInRegion(boxes: Box[], region = FULL_REGION): Box[] {
+  return boxes
+    .filter((box) => isVisible(box, region))
+    .map((box) => rotateBox(mapIntoCrop(box, region), region.quarterTurns));
+}
+
+/** Engines that see the same fixed content on every image, cropped and rotated as requested. */
 export function createStandInEngines(initialContent: PageContent = {}): StandInEngines {
   let content = initialContent;
   let failure: Error | null = null;
@@ -30,9 +55,16 @@ export function createStandInEngines(initialContent: PageContent = {}): StandInE
   }
 
   return {
-    ocrEngine: { recognize: async () => (await getContent()).textBlocks },
-    faceDetector: { detect: async () => (await getContent()).faces },
-    barcodeDetector: { detect: async () => (await getContent()).barcodes },
+    ocrEngine: {
+      readsAllDirections: true,
+      recognize: async (_, region) => getBlocksInRegion((await getContent()).textBlocks, region),
+    },
+    faceDetector: {
+      detect: async (_, region) => getBoxesInRegion((await getContent()).faces, region),
+    },
+    barcodeDetector: {
+      detect: async (_, region) => getBoxesInRegion((await getContent()).barcodes, region),
+    },
     setContent(nextContent) {
       content = nextContent;
     },

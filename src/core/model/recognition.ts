@@ -1,11 +1,11 @@
-import type { Box, Size } from '../geometry';
+import type { Box, QuarterTurns, Size } from '../geometry';
 
 export interface TextWord {
   text: string;
   box: Box;
 }
 
-/** One recognised line. `text` is its words joined by single spaces. */
+/** One recognised line. `text` is its words joined by single spaces; empty if unreadable. */
 export interface TextBlock {
   text: string;
   box: Box;
@@ -24,16 +24,26 @@ export interface PageRecognition extends Size {
   barcodes: Box[];
 }
 
+/**
+ * A normalized part of an image. An engine crops it, rotates the crop clockwise by `quarterTurns`,
+ * and reports its results relative to that rotated crop.
+ */
+export interface ImageRegion extends Box {
+  quarterTurns: QuarterTurns;
+}
+
 export interface OcrEngine {
-  recognize(imagePath: string): Promise<TextBlock[]>;
+  /** True if one call finds lines in every direction, so that rotated passes would add nothing. */
+  readsAllDirections?: boolean;
+  recognize(imagePath: string, region?: ImageRegion): Promise<TextBlock[]>;
 }
 
 export interface FaceDetector {
-  detect(imagePath: string): Promise<Box[]>;
+  detect(imagePath: string, region?: ImageRegion): Promise<Box[]>;
 }
 
 export interface BarcodeDetector {
-  detect(imagePath: string): Promise<Box[]>;
+  detect(imagePath: string, region?: ImageRegion): Promise<Box[]>;
 }
 
 export interface RecognitionEngines {

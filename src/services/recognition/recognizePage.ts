@@ -1,6 +1,14 @@
-import { rotateBox, rotateSize, type Box, type QuarterTurns, type Size } from '@/core/geometry';
+import { rotateSize, type QuarterTurns } from '@/core/geometry';
 import type { PageRecognition, RecognitionEngines, ScanMode } from '@/core/model';
-import { findUprightTurns, normalizeAngle, sortInReadingOrder } from '@/core/recognition';
+import {
+  addSidewaysText,
+  findBarcodes,
+  findFaces,
+  readText,
+  readUprightText,
+  sortInReadingOrder,
+  type SourceImage,
+} from '@/core/recognition';
 
 interface RecognizePageOptions {
   mode: ScanMode;
@@ -15,30 +23,36 @@ interface RecognizedPage {
 }
 
 export async function recognizePage(
-  engines: RecognitionEngines,
-  image: Size & { uri: string },
-  { allowRotation }: RecognizePageOptions,
+  { ocrEngine, faceDetector, barcodeDetector }: RecognitionEngines,
+  image: SourceImage,
+  { mode, allowRotation }: RecognizePageOptions,
 ): Promise<RecognizedPage> {
-  const [textBlocks, faces, barcodes] = await Promise.all([
-    engines.ocrEngine.recognize(image.uri),
-    engines.faceDetector.detect(image.uri),
-    engines.barcodeDetector.detect(image.uri),
+  // IDs are often imported as documents, so both get the passes for small faces and sideways print.
+  const mayShowId = mode === 'id' || mode === 'document';
+  const findObjects = (quarterTurns: QuarterTurns) =>
+    Promise.all([
+      findFaces(faceDetector, image, quarterTurns, { includeSmallFaces: mayShowId }),
+      findBarcodes(barcodeDetector, image, quarterTurns),
+    ]);
+
+  // Most pages are upright, so the detectors start before the text has settled the rotation.
+  const [pageText, unrotatedObjects] = await Promise.all([
+    allowRotation ? readUprightText(ocrEngine, image) : readText(ocrEngine, image, 0),
+    findObjects(0),
   ]);
-  const quarterTurns = allowRotation ? findUprightTurns(textBlocks) : 0;
-  const rotate = (box: Box) => rotateBox(box, quarterTurns);
-  const rotatedBlocks = textBlocks.map((block) => ({
-    ...block,
-    box: rotate(block.box),
-    words: block.words.map((word) => ({ ...word, box: rotate(word.box) })),
-    angle: normalizeAngle(block.angle + 90 * quarterTurns),
-  }));
+  const { quarterTurns } = pageText;
+  const [textBlocks, [faces, barcodes]] = await Promise.all([
+    mayShowId ? addSidewaysText(ocrEngine, image, pageText) : pageText.textBlocks,
+    quarterTurns === 0 ? unrotatedObjects : findObjects(quarterTurns),
+  ]);
+
   return {
     quarterTurns,
     recognition: {
       ...rotateSize(image, quarterTurns),
-      textBlocks: sortInReadingOrder(rotatedBlocks),
-      faces: faces.map(rotate),
-      barcodes: barcodes.map(rotate),
+      textBlocks: sortInReadingOrder(textBlocks),
+      faces,
+      barcodes,
     },
   };
 }
