@@ -51,7 +51,7 @@ function defineFormat(source: string, getCandidates: DateFormat['getCandidates']
 }
 
 /** Where matches overlap, the earlier format wins. */
-export const DATE_FORMATS = [
+const DATE_FORMATS = [
   defineFormat(
     String.raw`(?:(${ERA}) ?)?(\d{1,4}|元) ?[年년] ?(?:\([^()\n]{1,10}\) ?)?(\d{1,2}) ?[月월] ?(\d{1,2})(?: ?[日일])?`,
     ([era, year, month, day]) => {

@@ -8,7 +8,7 @@ import {
 } from '../../../test/helpers/details';
 import { normalizeBox, rotateBox, scaleBox, type Box } from '../geometry';
 import type { PageRecognition } from '../model';
-import { detectDetails } from './detectDetails';
+import { detectDetails, detectDetailsInSteps } from './detectDetails';
 import { convertToPage } from './layout/frame';
 
 function transformText(page: PageRecognition, angle: number, transform: (box: Box) => Box) {
@@ -87,5 +87,13 @@ describe('detectDetails', () => {
 
   it('returns an empty list for a blank page', () => {
     expect(detectDetails([createGridPage('')], { mode: 'id' })).toEqual([[]]);
+  });
+});
+
+describe('detectDetailsInSteps', () => {
+  it('pauses at least once for each page', () => {
+    const pages = Array.from({ length: 5 }, () => createGridPage('Account 43817265'));
+    const steps = Array.from(detectDetailsInSteps(pages, { mode: 'document' }));
+    expect(steps.length).toBeGreaterThanOrEqual(pages.length);
   });
 });

@@ -27,6 +27,12 @@ export interface AnalyzedText {
   findNumberLabels: LabelLookup;
 }
 
+export interface Findings {
+  analysis: AnalyzedText;
+  /** Sorted and disjoint. */
+  spans: DetailSpan[];
+}
+
 export interface Recognizer {
   category: DetectionCategory;
   findSpans(analysis: AnalyzedText): TextSpan[];

@@ -3,7 +3,7 @@ import { splitWhere } from '../splitWhere';
 import { isAmbiguousStreetType, type Token, type TokenKind } from './tokens';
 
 /** How a segment follows the one before it. After `none`, it cannot continue the same address. */
-export type SegmentLink = 'comma' | 'line' | 'blankLine' | 'conjunction' | 'none';
+type SegmentLink = 'comma' | 'line' | 'blankLine' | 'conjunction' | 'none';
 
 /** Names and numbers in a row: a possible line of an address, or its part between commas. */
 export interface Segment extends TextSpan {

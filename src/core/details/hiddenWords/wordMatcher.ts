@@ -4,7 +4,7 @@ import { CJK_CHARACTER, hasDigit, LETTERS } from '../../text/characters';
 import { tokenizeText, type Token } from './tokenize';
 
 /** One or more tokens, joined. */
-export type Spelling = Pick<Token, 'foldedText' | 'shape'>;
+type Spelling = Pick<Token, 'foldedText' | 'shape'>;
 
 export interface WordMatcher {
   /** The shape of every match contains at least one of these. */

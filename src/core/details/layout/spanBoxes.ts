@@ -15,7 +15,7 @@ const WORD_SPLIT_MARGIN = 0.25;
 
 /** In line heights. */
 const MISSED_CHARACTER_WIDTH = 0.45;
-const MISSED_HOUSE_NUMBER_WIDTH = 1.2;
+const MISSED_HOUSE_NUMBER_WIDTH = 2.2;
 
 const NARROW_CHARACTER = /[ijlftrI.,:;'|!/()-]/;
 const LOWER_CASE_LETTER = /[a-z]/;
@@ -55,11 +55,16 @@ export function normalizeFrameBox(frameBox: Box, angle: number, pageSize: Size):
   return clampBox(normalizeBox(convertToPage(frameBox, angle), pageSize));
 }
 
-/** One padded detail for each line that `span` touches. `extraPaddingX` is in line heights. */
-export function locateSpan(layout: PageLayout, span: DetailSpan, extraPaddingX = 0): Detail[] {
+/** One padded detail for each line that `span` touches. `extension` is in line heights. */
+export function locateSpan(
+  layout: PageLayout,
+  span: DetailSpan,
+  extension = { before: 0, after: 0 },
+): Detail[] {
   return findOverlappingSpans(layout.lines, span).map((line) => {
-    const spanBox = getSpanBox(line, span);
-    const paddedBox = padTextBox(padBox(spanBox, extraPaddingX * spanBox.h, 0));
+    const { x, y, w, h } = getSpanBox(line, span);
+    const { before, after } = extension;
+    const paddedBox = padTextBox({ x: x - before * h, y, w: w + (before + after) * h, h });
     const text = layout.text.slice(Math.max(span.start, line.start), Math.min(span.end, line.end));
     return {
       category: span.category,
@@ -71,6 +76,6 @@ export function locateSpan(layout: PageLayout, span: DetailSpan, extraPaddingX =
 
 /** Security print makes engines miss the end of a value, so its box reaches further. */
 export function locateIdentitySpan(layout: PageLayout, span: DetailSpan): Detail[] {
-  const isAddress = span.category === 'address';
-  return locateSpan(layout, span, isAddress ? MISSED_HOUSE_NUMBER_WIDTH : MISSED_CHARACTER_WIDTH);
+  const after = span.category === 'address' ? MISSED_HOUSE_NUMBER_WIDTH : MISSED_CHARACTER_WIDTH;
+  return locateSpan(layout, span, { before: MISSED_CHARACTER_WIDTH, after });
 }

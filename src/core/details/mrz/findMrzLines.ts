@@ -9,15 +9,17 @@ export interface MrzLine extends TextSpan {
 const FILLER_LOOKALIKE = /[>«‹〈く≤]/g;
 const RUN = /[A-Za-z\d<>«‹〈く≤]{1,90}(?: (?![A-Z]?[a-z]{2})[A-Za-z\d<>«‹〈く≤]{1,90}){0,12}/g;
 
-const MIN_LENGTH = 12;
+const MIN_LENGTH = 8;
 const MAX_LOWER_CASE_SHARE = 0.25;
 // A decorated heading, ">>> THANK YOU <<<", or a test result, "GLUCOSE<100MGDL".
 const LOOKALIKE_LINE = /^<\D{1,200}<$|^[A-Z]{6,40}<\d{1,4}[A-Z]{0,8}$/;
 const MRZ_SIGNS = [
   /[A-Z\d]{2}<<[A-Z\d<]|<<<\d/,
-  /[A-Z\d]{6}<[A-Z\d]|[A-Z\d]<[A-Z\d]{6}/,
+  /^(?=.{12}).{0,44}(?:[A-Z\d]{6}<[A-Z\d]|[A-Z\d]<[A-Z\d]{6})/,
+  // Document code, issuing state, name.
+  /^[PVIAC]<[A-Z]{6}/,
   // Birth date, check digit, sex, expiry date.
-  /\d{7}[MFX]\d{7}|[A-Z]{3}\d{7}[MFX]\d{3}/,
+  /\d{7}[MFX]\d{7}|^\d\d[01]\d[0-3]\d\d[MF]\d\d[01]|[A-Z]{3}\d{7}[MFX]\d{3}/,
   // Document number, check digit, nationality, birth date.
   /^[A-Z\d]{9}\d[A-Z]{3}\d\d[01]\d[0-3]\d/,
   // The single line of a European driving licence.

@@ -9,6 +9,7 @@ describe('emailRecognizer', () => {
     '[ana @ example.com]',
     '[ana@example, com]',
     '[ana@examplecom]',
+    '[ana. berg@example.com]',
     '邮箱[li.na@example.cn]',
   ])('marks %j', (markedText) => expectMarkedDetails('email', markedText));
 

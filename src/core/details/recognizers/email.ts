@@ -2,7 +2,9 @@ import { LETTERS } from '../../text/characters';
 import { createPatternRecognizer } from './patternRecognizer';
 
 const LOCAL_CHARACTER = String.raw`[${LETTERS}\d._%+'-]`;
-const LOCAL_PART = `(?<!${LOCAL_CHARACTER})${LOCAL_CHARACTER}{1,64}`;
+// At the start of a line, "ana. berg@" is one name that recognition split.
+const SPLIT_NAME = String.raw`(?:(?<=^|[\n\f]|: )[a-z\d]{1,20}[._] )?`;
+const LOCAL_PART = `(?<!${LOCAL_CHARACTER})${SPLIT_NAME}${LOCAL_CHARACTER}{1,64}`;
 const DOMAIN_LABEL = String.raw`[${LETTERS}\d-]{1,63}`;
 const DOMAIN = String.raw`${DOMAIN_LABEL}(?:\.${DOMAIN_LABEL}){0,5}`;
 // Recognition adds spaces around signs, and reads a dot as a comma or not at all.

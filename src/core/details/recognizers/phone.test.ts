@@ -4,6 +4,7 @@ import { expectMarkedDetails, expectNoDetails } from '../../../../test/helpers/d
 describe('labeledPhoneRecognizer', () => {
   it.each([
     'Tel.[5550134]',
+    'Tel: [O77OO 9OO46l]',
     'Mobile: [07700900461]',
     '[4930901820] (fax)',
     'Phone:\n[12 34 56 78]',

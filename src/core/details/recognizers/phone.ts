@@ -1,6 +1,6 @@
 import { isValidPhoneNumber, type CountryCode } from 'libphonenumber-js/min';
 import { countDigits, getDigits } from '../../text/characters';
-import { YEAR_RANGE } from '../text/codes';
+import { CODE_PATTERN, YEAR_RANGE } from '../text/codes';
 import { createPatternRecognizer, isReference } from './patternRecognizer';
 
 const GROUP = String.raw`(?:\(\+?\d{1,5}\)|\d{1,15}(?!\d))`;
@@ -57,6 +57,14 @@ export const labeledPhoneRecognizer = createPatternRecognizer({
   pattern: PHONE_PATTERN,
   context: ['phone'],
   validate: (value) => countDigits(value) >= MIN_DIGIT_COUNT,
+});
+
+/** A labelled number in which some digits were read as letters. */
+export const misreadPhoneRecognizer = createPatternRecognizer({
+  category: 'phone',
+  pattern: CODE_PATTERN,
+  context: ['phone'],
+  validate: (value) => countDigits(value.replace(/[OoIlSB]/g, '0')) >= MIN_DIGIT_COUNT,
 });
 
 export const unlabeledPhoneRecognizer = createPatternRecognizer({

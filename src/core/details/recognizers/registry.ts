@@ -1,4 +1,5 @@
-import type { AnalyzedText, DetailSpan, Recognizer } from '../types';
+import { resolveOverlaps } from '../resolveOverlaps';
+import type { AnalyzedText, Findings, Recognizer } from '../types';
 import { addressRecognizer } from './address';
 import { birthDateRecognizer } from './birthDate';
 import { cjkAddressRecognizer } from './cjkAddress';
@@ -9,7 +10,7 @@ import { longNumberRecognizer } from './longNumber';
 import { mrzRecognizer } from './mrz';
 import { nationalNumberRecognizer } from './nationalNumber';
 import { paymentCardRecognizer } from './paymentCard';
-import { labeledPhoneRecognizer, unlabeledPhoneRecognizer } from './phone';
+import { labeledPhoneRecognizer, misreadPhoneRecognizer, unlabeledPhoneRecognizer } from './phone';
 import { sortCodeRecognizer } from './sortCode';
 import { unexplainedNumberRecognizer } from './unexplainedNumber';
 
@@ -27,14 +28,15 @@ const RECOGNIZERS: Recognizer[] = [
   sortCodeRecognizer,
   labeledAccountRecognizer,
   cjkAddressRecognizer,
+  misreadPhoneRecognizer,
   unexplainedNumberRecognizer,
   unlabeledPhoneRecognizer,
   longNumberRecognizer,
 ];
 
-/** The spans of every recognizer, in order of precedence. They may overlap. */
-export function runRecognizers(analysis: AnalyzedText): DetailSpan[] {
-  return RECOGNIZERS.flatMap(({ category, findSpans }) =>
+export function runRecognizers(analysis: AnalyzedText): Findings {
+  const spans = RECOGNIZERS.flatMap(({ category, findSpans }) =>
     findSpans(analysis).map(({ start, end }) => ({ category, start, end })),
   );
+  return { analysis, spans: resolveOverlaps(analysis.text, spans) };
 }

@@ -1,6 +1,7 @@
 import { getBoxArea, getBoxCenter, padBox, uniteBoxes, type Box } from '../../geometry';
 import { clamp } from '../../math';
 import type { Detail } from '../../model';
+import { hasDigit } from '../../text/characters';
 import { findOverlappingSpans, getSpanText } from '../../text/spans';
 import { convertToPage, getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
 import type { PageLayout } from '../layout/pageLayout';
@@ -22,13 +23,16 @@ const MAX_MISREAD_ROW_GAP = 1;
 const MIN_ROW_OVERLAP = 0.4;
 /** Between the characters of one zone. */
 const MAX_SIZE_RATIO = 1.5;
-/** Assumed when the format is unknown. */
+/** In character widths. Assumed when the format is unsure. */
 const MAX_ROW_LENGTH = 44;
+const MAX_ROW_SPACING = 2.5;
 /** In character widths. */
 const SIDE_MARGIN = 0.7;
+/** As a fraction of the width that was not read. */
+const EXTRAPOLATION_ERROR = 0.1;
 const UNBROKEN_CAPITALS = /^[A-Z\d<>]{14}/;
-// A page of text that merely looks machine-readable is hidden line by line instead.
-const MAX_ZONE_COUNT = 8;
+// Bounds the work on a page of text that merely looks machine-readable.
+const MAX_SEARCHED_ZONE_COUNT = 8;
 /** As a fraction of the zone's area. */
 const MAX_EXCESS_AREA = 0.35;
 const MAX_SLICE_COUNT = 6;
@@ -76,10 +80,27 @@ function projectZone(fragment: Fragment, format: MrzFormat, characterWidth: numb
   ];
 }
 
-/** The rest of a row whose position is unknown may lie on either side of `fragment`. */
-function widenFragment({ box }: Fragment, characterWidth: number): Box {
+/** Everywhere that the rest of the zone may lie. Digits suggest a row above as well as below. */
+function surroundFragment({ text, box }: Fragment, characterWidth: number): Box {
   const missingWidth = Math.max(0, MAX_ROW_LENGTH * characterWidth - box.w);
-  return padBox(box, missingWidth, 0);
+  const below = MAX_ROW_SPACING * characterWidth;
+  const above = hasDigit(text) ? below : 0;
+  return { ...padBox(box, missingWidth, 0), y: box.y - above, h: box.h + above + below };
+}
+
+/** The middle of a row can look like the beginning of one, so one short match proves nothing. */
+function estimateZone(fragments: Fragment[], longest: Fragment): Box {
+  const characterWidth = getCharacterWidth(longest);
+  const format = findMrzFormat(fragments);
+  const projections = format
+    ? fragments.flatMap((fragment) => projectZone(fragment, format, characterWidth))
+    : [];
+  const boxes = [...fragments.map(({ box }) => box), ...projections];
+  const isCertain = projections.length > 1 || longest.text.length === format?.rowLength;
+  if (!isCertain) boxes.push(surroundFragment(longest, characterWidth));
+  const zone = uniteBoxes(boxes);
+  const margin = SIDE_MARGIN * characterWidth + EXTRAPOLATION_ERROR * (zone.w - longest.box.w);
+  return padBox(zone, margin, 0);
 }
 
 /** Whatever else was seen in `zone`, and unbroken rows of capitals next to it. */
@@ -104,16 +125,13 @@ function sliceSkewedBox(box: Box, angle: number): Box[] {
   return Array.from({ length: sliceCount }, (_, index) => ({ ...box, x: box.x + index * w, w }));
 }
 
-function coverZone(layout: PageLayout, fragments: Fragment[]): Detail[] {
+function coverZone(layout: PageLayout, fragments: Fragment[], zoneIndex: number): Detail[] {
   const [longest] = [...fragments].sort((a, b) => b.text.length - a.text.length);
-  const characterWidth = getCharacterWidth(longest);
-  const format = findMrzFormat(fragments);
-  const expectedBoxes = format
-    ? fragments.flatMap((fragment) => projectZone(fragment, format, characterWidth))
-    : [widenFragment(longest, characterWidth)];
-  const rows = uniteBoxes([...fragments.map(({ box }) => box), ...expectedBoxes]);
-  const zone = uniteBoxes([rows, ...findMisreadParts(layout, rows, longest)]);
-  const paddedZone = padTextBox(padBox(zone, SIDE_MARGIN * characterWidth, 0), longest.box.h);
+  const rows = estimateZone(fragments, longest);
+  const misreadParts =
+    zoneIndex < MAX_SEARCHED_ZONE_COUNT ? findMisreadParts(layout, rows, longest) : [];
+  const zone = uniteBoxes([rows, ...misreadParts]);
+  const paddedZone = padTextBox(zone, longest.box.h);
   return sliceSkewedBox(paddedZone, longest.angle).map((slice) => ({
     category: 'idNumber',
     box: normalizeFrameBox(slice, longest.angle, layout.size),
@@ -128,7 +146,7 @@ export function findMrzZones(layout: PageLayout, mrzLines: readonly MrzLine[]): 
     .sort(
       (a, b) => Math.round(a.angle - b.angle) || getBoxCenter(a.box)[1] - getBoxCenter(b.box)[1],
     );
-  return splitWhere(fragments, (upper, lower) => !isSameZone(upper, lower))
-    .slice(0, MAX_ZONE_COUNT)
-    .flatMap((zoneFragments) => coverZone(layout, zoneFragments));
+  return splitWhere(fragments, (upper, lower) => !isSameZone(upper, lower)).flatMap(
+    (zoneFragments, index) => coverZone(layout, zoneFragments, index),
+  );
 }

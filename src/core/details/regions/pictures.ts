@@ -13,7 +13,7 @@ interface Margins {
 const MARGINS: Record<'face' | 'barcode', { core: Margins; full: Margins }> = {
   // A face box runs from the brows to the chin; the portrait adds hair, ears and neck.
   face: {
-    core: { side: 0.15, top: 0.35, bottom: 0.1 },
+    core: { side: 0.2, top: 0.35, bottom: 0.2 },
     full: { side: 0.45, top: 0.75, bottom: 0.55 },
   },
   // A barcode's box can be a fifth short, and what is left may still decode.

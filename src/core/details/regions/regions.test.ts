@@ -28,6 +28,12 @@ describe('machine-readable zones', () => {
     expect(findCategory(`\n  ${row}`, row)).toBe('idNumber');
   });
 
+  it('covers the whole zone from the middle of its name row', () => {
+    const nameRow = '~~~~~~~~KSSON<<ANNA'.padEnd(44, '~');
+    const numberRow = '~'.repeat(44);
+    expect(findCategory(`\n  ${nameRow}\n  ${numberRow}`, numberRow)).toBe('idNumber');
+  });
+
   it('gives one box for a whole zone', () => {
     const page = createGridPage(`
       I<UTOD231458907<<<<<<<<<<<<<<<

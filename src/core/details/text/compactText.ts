@@ -3,7 +3,7 @@ import { mergeLookalikes } from '../../text/lookalikes';
 import type { TextSpan } from '../../text/spans';
 
 /** Text reduced to what recognition reads reliably: no spaces, punctuation or lookalikes. */
-export interface CompactText {
+interface CompactText {
   characters: string;
   /** Maps a range of `characters` back to the source text. */
   getSourceSpan(start: number, end: number): TextSpan;

@@ -10,7 +10,7 @@ function findRepeatedTexts(sourceText: string, text: string) {
 
 const MRZ_ROW = 'L898902C36UTO7408122F1204159ZE184226B<<<<<10';
 
-describe('findRepeats', () => {
+describe('repeats', () => {
   it.each([
     ['DOB 22/07/1961', 'Berg, 22 juillet 1961', '22 juillet 1961'],
     ['DOB 22/07/1961', 'Berg 19610722', '19610722'],
