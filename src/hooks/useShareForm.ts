@@ -45,6 +45,12 @@ export function useShareForm(scanIds: string[], templates: WatermarkTemplate[]) 
   const template = templates.find(({ id }) => id === preferences.templateId) ?? templates[0];
   const context: ShareContext = { scanIds, preferences, template, seed, isSubscriber };
 
+  // The Library offers several scans "as one PDF", whichever format was used last.
+  const hasSeveralScans = scanIds.length > 1;
+  useEffect(() => {
+    if (hasSeveralScans) setSharePreferences({ format: 'pdf' });
+  }, [hasSeveralScans]);
+
   const form = useForm<ShareFormValues>({
     resolver: zodResolver(createShareFormSchema(context)),
     defaultValues: {

@@ -1,5 +1,5 @@
 import type { ExportPage, ScanVersion } from '@/core/export';
-import type { Page, Scan } from '@/core/model';
+import type { OcrStatus, Page, Scan } from '@/core/model';
 import type { TaskOptions } from '@/core/task';
 import { listHiddenWords } from '@/db/hiddenWords';
 import { listPages } from '@/db/pages';
@@ -19,11 +19,19 @@ interface ScanContent {
   pages: ExportPage[];
   /** The texts that must stay out of the file's name. */
   hiddenTexts: string[];
-  /** Unrecognised pages on which recognition might have found something to hide. */
-  uncheckedPages: Pick<Page, 'id' | 'ocrStatus'>[];
+  /** Whether recognition can find more to hide. */
+  dependsOnRecognition: boolean;
 }
 
-export type ExportScan = Pick<Scan, 'id' | 'mode' | 'title'> & ScanContent;
+export interface ExportScan extends Pick<Scan, 'id' | 'mode' | 'title'>, ScanContent {
+  /** Includes excluded pages, because a detail found on one page is then hidden on all. */
+  pendingPageCount: number;
+  failedPageCount: number;
+}
+
+function countPages(pages: Page[], status: OcrStatus): number {
+  return pages.filter(({ ocrStatus }) => ocrStatus === status).length;
+}
 
 async function loadOriginalContent(
   { database, files }: AppStorage,
@@ -37,10 +45,9 @@ async function loadOriginalContent(
       textBlocks: ocrStatus === 'done' ? await listTextBlocks(database, id) : [],
     })),
   );
-  return { version: 'original', pages, hiddenTexts: [], uncheckedPages: [] };
+  return { version: 'original', pages, hiddenTexts: [], dependsOnRecognition: false };
 }
 
-/** `selectedPages` must be read first: a page recognised since then still counts as unchecked. */
 async function loadRedactedContent(
   storage: AppStorage,
   scanId: string,
@@ -59,14 +66,11 @@ async function loadRedactedContent(
   );
   const { hasRedaction, hiddenTexts } = await getRedactionStatus(storage, scanId);
   const hiddenWords = await listHiddenWords(storage.database);
-  const dependsOnRecognition = hasRedaction || hiddenWords.length > 0;
   return {
     version: hasRedaction ? 'redacted' : 'original',
     pages,
     hiddenTexts: [...hiddenTexts, ...hiddenWords.map(({ text }) => text)],
-    uncheckedPages: selectedPages
-      .filter(({ ocrStatus }) => dependsOnRecognition && ocrStatus !== 'done')
-      .map(({ id, ocrStatus }) => ({ id, ocrStatus })),
+    dependsOnRecognition: hasRedaction || hiddenWords.length > 0,
   };
 }
 
@@ -78,6 +82,7 @@ export async function loadExportScan(
   options: TaskOptions,
 ): Promise<ExportScan | null> {
   const scan = await getScan(storage.database, scanId);
+  // Read before the pixels, so that a page recognised in between still counts as pending.
   const pages = await listPages(storage.database, scanId);
   const selectedPages = pages.filter(({ id }) => !excludedPageIds.includes(id));
   if (!scan || selectedPages.length === 0) return null;
@@ -85,5 +90,12 @@ export async function loadExportScan(
     version === 'original'
       ? await loadOriginalContent(storage, selectedPages)
       : await loadRedactedContent(storage, scanId, selectedPages, options);
-  return { id: scan.id, mode: scan.mode, title: scan.title, ...content };
+  return {
+    id: scan.id,
+    mode: scan.mode,
+    title: scan.title,
+    pendingPageCount: countPages(pages, 'pending'),
+    failedPageCount: countPages(selectedPages, 'failed'),
+    ...content,
+  };
 }

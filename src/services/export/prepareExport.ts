@@ -1,6 +1,6 @@
 import { UserFacingError } from '@/core/errors';
 import { buildFileName, layoutSheets, type ExportPlan, type LayoutOptions } from '@/core/export';
-import type { OcrStatus } from '@/core/model';
+import { getSum } from '@/core/math';
 import type { TaskOptions } from '@/core/task';
 import { messages } from '@/i18n';
 import type { AppStorage } from '../storage';
@@ -17,19 +17,19 @@ export interface ExportRequest
 export interface PreparedExport {
   plan: ExportPlan;
   scans: Pick<ExportScan, 'id' | 'version'>[];
-  /** Both count only pages on which recognition might find something to hide. */
+  /** Both count only scans in which recognition might find something to hide. */
   pendingPageCount: number;
   failedPageCount: number;
 }
 
 async function buildExportName(scans: ExportScan[], purpose: string): Promise<string> {
-  const [{ title, mode, version, uncheckedPages }] = scans;
+  const [{ title, mode, version, pendingPageCount, failedPageCount }] = scans;
   const isSingleScan = scans.length === 1;
   const fallbackTitle = isSingleScan
     ? messages.common.modes[mode]
     : messages.share.multipleScansFileName;
   // The text under a box on an unrecognised page is unknown, so it could be any word of the title.
-  const isTitleCheckable = version === 'original' || uncheckedPages.length === 0;
+  const isTitleCheckable = version === 'original' || pendingPageCount + failedPageCount === 0;
   const parts = { title: isSingleScan && isTitleCheckable ? title : '', purpose, fallbackTitle };
   const hiddenTexts = scans.flatMap((scan) => scan.hiddenTexts);
   if (hiddenTexts.length === 0) return buildFileName(parts);
@@ -64,12 +64,11 @@ export async function prepareExport(
     })),
     request,
   );
-  const countUncheckedPages = (status: OcrStatus) =>
-    scans.flatMap((scan) => scan.uncheckedPages).filter((page) => page.ocrStatus === status).length;
+  const dependentScans = scans.filter((scan) => scan.dependsOnRecognition);
   return {
     plan: { name, sheets, format, watermark, shareMark, maxByteCount, password },
     scans: scans.map(({ id, version }) => ({ id, version })),
-    pendingPageCount: countUncheckedPages('pending'),
-    failedPageCount: countUncheckedPages('failed'),
+    pendingPageCount: getSum(dependentScans.map((scan) => scan.pendingPageCount)),
+    failedPageCount: getSum(dependentScans.map((scan) => scan.failedPageCount)),
   };
 }

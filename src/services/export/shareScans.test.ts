@@ -165,6 +165,13 @@ describe('unfinished recognition', () => {
     expect(isNameCovered(await sharing)).toBe(true);
   });
 
+  it('counts a pending page that is excluded', async () => {
+    await hideName();
+    const scan = await seedPendingScan({ pageCount: 2 });
+    const request = createRequest([scan], { excludedPageIds: [scan.pages[1].id] });
+    expect((await prepareExport(storage, request)).pendingPageCount).toBe(2);
+  });
+
   it('can be aborted while it waits', async () => {
     await hideName();
     const request = createRequest([await seedPendingScan()]);
