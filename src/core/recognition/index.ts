@@ -1,11 +1,12 @@
 export { findBarcodes, findFaces } from './findObjects';
-export { getTextDirection, normalizeAngle } from './orientation';
+export { getTextDirection, normalizeAngle, normalizeTurns } from './orientation';
 export { getPageText, sortInReadingOrder } from './readingOrder';
-export { addSidewaysText, readText, readUprightText } from './readText';
+export { addSidewaysText, readUprightText } from './readText';
 export {
   FULL_REGION,
   getSubregion,
   mapBlockBoxes,
   rotateBlocks,
+  rotateRecognition,
   type SourceImage,
 } from './regions';

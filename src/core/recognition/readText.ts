@@ -18,7 +18,7 @@ interface PageText {
 }
 
 /** One pass over the page as it is after `quarterTurns`. */
-export async function readText(
+async function readText(
   engine: OcrEngine,
   image: SourceImage,
   quarterTurns: QuarterTurns,

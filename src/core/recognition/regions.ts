@@ -1,5 +1,5 @@
-import { rotateBox, type Box, type QuarterTurns, type Size } from '../geometry';
-import type { ImageRegion, TextBlock } from '../model';
+import { rotateBox, rotateSize, type Box, type QuarterTurns, type Size } from '../geometry';
+import type { ImageRegion, PageRecognition, TextBlock } from '../model';
 import { normalizeAngle, normalizeTurns } from './orientation';
 
 export interface SourceImage extends Size {
@@ -44,4 +44,17 @@ export function rotateBlocks(
     ...mapBlockBoxes(block, (box) => rotateBox(box, quarterTurns)),
     angle: normalizeAngle(block.angle + 90 * quarterTurns),
   }));
+}
+
+export function rotateRecognition(
+  page: PageRecognition,
+  quarterTurns: QuarterTurns,
+): PageRecognition {
+  const rotate = (box: Box) => rotateBox(box, quarterTurns);
+  return {
+    ...rotateSize(page, quarterTurns),
+    textBlocks: rotateBlocks(page.textBlocks, quarterTurns),
+    faces: page.faces.map(rotate),
+    barcodes: page.barcodes.map(rotate),
+  };
 }

@@ -4,8 +4,9 @@ import {
   addSidewaysText,
   findBarcodes,
   findFaces,
-  readText,
+  normalizeTurns,
   readUprightText,
+  rotateRecognition,
   sortInReadingOrder,
   type SourceImage,
 } from '@/core/recognition';
@@ -22,10 +23,10 @@ interface RecognizedPage {
   recognition: PageRecognition;
 }
 
-export async function recognizePage(
+async function recognizeUprightPage(
   { ocrEngine, faceDetector, barcodeDetector }: RecognitionEngines,
   image: SourceImage,
-  { mode, allowRotation }: RecognizePageOptions,
+  mode: ScanMode,
 ): Promise<RecognizedPage> {
   // IDs are often imported as documents, so both get the passes for small faces and sideways print.
   const mayShowId = mode === 'id' || mode === 'document';
@@ -37,7 +38,7 @@ export async function recognizePage(
 
   // Most pages are upright, so the detectors start before the text has settled the rotation.
   const [pageText, unrotatedObjects] = await Promise.all([
-    allowRotation ? readUprightText(ocrEngine, image) : readText(ocrEngine, image, 0),
+    readUprightText(ocrEngine, image),
     findObjects(0),
   ]);
   const { quarterTurns } = pageText;
@@ -54,5 +55,19 @@ export async function recognizePage(
       faces,
       barcodes,
     },
+  };
+}
+
+/** A page that may not be rotated is still read upright, since the engines find the most that way. */
+export async function recognizePage(
+  engines: RecognitionEngines,
+  image: SourceImage,
+  { mode, allowRotation }: RecognizePageOptions,
+): Promise<RecognizedPage> {
+  const page = await recognizeUprightPage(engines, image, mode);
+  if (allowRotation) return page;
+  return {
+    quarterTurns: 0,
+    recognition: rotateRecognition(page.recognition, normalizeTurns(-page.quarterTurns)),
   };
 }
