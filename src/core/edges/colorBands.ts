@@ -27,7 +27,7 @@ const MIN_BAND_COVERAGE = 0.65;
 const MIN_BAND_STEP = 70;
 /** A band's color, sampled this many pixels inside its edges, varies by few gray levels. */
 const BAND_MARGIN = 2;
-const MAX_BAND_VARIATION = 18;
+const MAX_BAND_VARIATION = 24;
 const PRINT_SAMPLE_FRACTIONS = [0.15, 0.25, 0.35, 0.45, 0.55, 0.65, 0.75, 0.85];
 const MIN_PRINT_SAMPLE_COUNT = 2;
 

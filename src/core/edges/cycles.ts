@@ -3,7 +3,7 @@ import type { Fragment } from './fragments';
 import type { Link } from './links';
 import { getMidpoint, getOffset, getPointAt } from './segments';
 
-const START_FRAGMENT_COUNT = 60;
+const START_FRAGMENT_COUNT = 48;
 /** Pixels from a start fragment to a point assumed to be on the page; less than a receipt's width. */
 const PIVOT_OFFSET = 12;
 const CORNER_COUNT = 4;

@@ -1,10 +1,16 @@
 import { getMedian } from '../math';
-import { getColorCosine, getColorStep, getLuma, getPixelIndex } from './pixels';
+import {
+  getColorDirection,
+  getColorStep,
+  getLuma,
+  getPixelIndex,
+  type ColorDirection,
+} from './pixels';
 import { createSegment, getPointAt, type Segment } from './segments';
 import type { RgbaImage } from './types';
 
 /** Linking takes time quadratic in the fragment count. */
-const MAX_FRAGMENT_COUNT = 110;
+const MAX_FRAGMENT_COUNT = 100;
 const MAX_SEGMENT_COUNT = 140;
 /** Fractions of a segment's length at which its surroundings are sampled. */
 const SAMPLE_FRACTIONS = [0.1, 0.3, 0.5, 0.7, 0.9];
@@ -29,7 +35,7 @@ export interface Fragment extends Segment {
   step: number;
   /** How much lighter its right side is than its left, in gray levels. */
   lumaStep: number;
-  stepColor: number[];
+  gradientColor: ColorDirection;
 }
 
 /** Returns the indices of a few pixels along `segment`, `offset` pixels to its right. */
@@ -53,6 +59,7 @@ function createFragments(image: RgbaImage, segment: Segment): Fragment[] {
   const directions = [segment, createSegment(segment.end, segment.start)];
   const near = directions.map((directed) => sampleAlong(image, directed, NEAR_OFFSET));
   const far = directions.map((directed) => sampleAlong(image, directed, FAR_OFFSET));
+  // Pairs up the samples that face each other.
   near[1].reverse();
   far[1].reverse();
   const step = Math.min(
@@ -73,23 +80,8 @@ function createFragments(image: RgbaImage, segment: Segment): Fragment[] {
     const reward = length * clarity * profileWeight * polarityWeight;
     const margin = [...near[side]].sort((a, b) => getLuma(data, a) - getLuma(data, b));
     const marginIndex = margin[Math.floor(margin.length / 2)];
-    const raw = [0, 1, 2].map((c) =>
-      getMedian(
-        near[side].map((index, s) => data[index * 4 + c] - data[near[1 - side][s] * 4 + c]),
-      ),
-    );
-    const norm = Math.sqrt(getColorCosine(raw, raw)) + 1;
-    return {
-      start,
-      end,
-      direction,
-      length,
-      reward,
-      marginIndex,
-      step,
-      lumaStep,
-      stepColor: raw.map((v) => v / norm),
-    };
+    const gradientColor = getColorDirection(data, near[1 - side], near[side]);
+    return { start, end, direction, length, reward, marginIndex, step, lumaStep, gradientColor };
   });
 }
 

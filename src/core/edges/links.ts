@@ -1,6 +1,6 @@
 import type { Point, Size } from '../geometry';
 import type { Fragment } from './fragments';
-import { getColorCosine, getColorStep } from './pixels';
+import { getColorSimilarity, getColorStep } from './pixels';
 import { getOffset, getPointAt, getPosition, getTurnAngle, intersectLines } from './segments';
 import type { RgbaImage } from './types';
 
@@ -20,7 +20,7 @@ const MIN_FRAME_SIDE_LENGTH = 15;
 /** Costs, in the unit of a fragment's reward: one pixel of clear edge. */
 const GAP_COST = 0.3;
 /** High, because a page's edge stops at its corner, while a line of the background runs on. */
-const OVERLAP_COST = 2;
+const OVERLAP_COST = 2.5;
 const OFF_FRAME_COST = 0.1;
 const LATERAL_SHIFT_COST = 1.5;
 const BEND_COST_PER_DEGREE = 0.2;
@@ -29,7 +29,8 @@ const FRAME_SIDE_COST = 10;
 /** A margin mostly keeps its color; the limit allows for a card with a color band. */
 const MARGIN_CHANGE_COST = 0.25;
 const MAX_MARGIN_CHANGE_COST = 18;
-const STEP_CHANGE_COST = 6;
+/** So does the gradient across the edge, unless the outline leaves the page for another object. */
+const GRADIENT_CHANGE_COST = 6;
 
 interface Join {
   cost: number;
@@ -107,6 +108,15 @@ function joinFragments(from: Fragment, to: Fragment, frame: Size): Join | null {
   return joinAtCorner(from, to, angle, frame);
 }
 
+function getColorCost({ data }: RgbaImage, from: Fragment, to: Fragment): number {
+  const marginChange = getColorStep(data, from.marginIndex, to.marginIndex);
+  const gradientSimilarity = Math.max(0, getColorSimilarity(from.gradientColor, to.gradientColor));
+  return (
+    Math.min(MAX_MARGIN_CHANGE_COST, marginChange * MARGIN_CHANGE_COST) +
+    (1 - gradientSimilarity) * GRADIENT_CHANGE_COST
+  );
+}
+
 /** Returns the outgoing links of each fragment. */
 export function linkFragments(image: RgbaImage, fragments: readonly Fragment[]): Link[][] {
   return fragments.map((from) => {
@@ -115,15 +125,10 @@ export function linkFragments(image: RgbaImage, fragments: readonly Fragment[]):
       const to = fragments[target];
       const join = from === to ? null : joinFragments(from, to, image);
       if (!join) continue;
-      const marginChange = getColorStep(image.data, from.marginIndex, to.marginIndex);
-      const marginCost = Math.min(MAX_MARGIN_CHANGE_COST, marginChange * MARGIN_CHANGE_COST);
       links.push({
         target,
         corners: join.corners,
-        cost:
-          join.cost +
-          marginCost +
-          STEP_CHANGE_COST * Math.min(1, 1 - getColorCosine(from.stepColor, to.stepColor)),
+        cost: join.cost + getColorCost(image, from, to),
       });
     }
     return links;

@@ -26,7 +26,7 @@ function cropImage({ width, data }: RgbaImage, { x, y, w, h }: Box): RgbaImage {
 
 /** Returns a gray image in which cool colors are light and warm ones dark. */
 function extractTint({ width, height, data }: RgbaImage): RgbaImage {
-  const tints = data.slice();
+  const tints = new Uint8Array(data);
   for (let offset = 0, end = data.length; offset < end; offset += BYTES_PER_PIXEL) {
     const red = data[offset];
     const blue = data[offset + 2];

@@ -1,10 +1,12 @@
 import type { Point } from '../geometry';
-import { clamp } from '../math';
+import { clamp, getMedian } from '../math';
 import type { RgbaImage } from './types';
 
 export const BYTES_PER_PIXEL = 4;
 /** Weight of squared chroma: white paper on a pale desk differs more in tint than in brightness. */
 const CHROMA_WEIGHT = 3;
+
+export type ColorDirection = readonly [red: number, green: number, blue: number];
 
 /** The index of the pixel at `point`, or of the nearest one when `point` is outside the image. */
 export function getPixelIndex({ width, height }: RgbaImage, point: Point): number {
@@ -34,9 +36,30 @@ export function getColorStep(data: Uint8Array, firstIndex: number, secondIndex: 
   return Math.sqrt(multiplyColors(red, green, blue, red, green, blue));
 }
 
-/** The color distance between two RGB triples. */
-export function getColorCosine(a: number[], b: number[]): number {
-  return multiplyColors(a[0], a[1], a[2], b[0], b[1], b[2]);
+/** The direction of the median RGB difference between pairs of pixels; shorter when it is faint. */
+export function getColorDirection(
+  data: Uint8Array,
+  fromIndices: readonly number[],
+  toIndices: readonly number[],
+): ColorDirection {
+  const getDifference = (channel: number) =>
+    getMedian(
+      fromIndices.map(
+        (index, pair) =>
+          data[toIndices[pair] * BYTES_PER_PIXEL + channel] -
+          data[index * BYTES_PER_PIXEL + channel],
+      ),
+    );
+  const red = getDifference(0);
+  const green = getDifference(1);
+  const blue = getDifference(2);
+  const norm = 1 + Math.sqrt(multiplyColors(red, green, blue, red, green, blue));
+  return [red / norm, green / norm, blue / norm];
+}
+
+/** The cosine of the angle between two color directions. */
+export function getColorSimilarity(first: ColorDirection, second: ColorDirection): number {
+  return multiplyColors(first[0], first[1], first[2], second[0], second[1], second[2]);
 }
 
 function applySobel(data: Uint8Array, offset: number, stride: number, crossStride: number) {

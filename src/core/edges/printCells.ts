@@ -12,7 +12,7 @@ const GRADIENT_NOISE = 1;
 
 const MIN_PRINT_CELL_COUNT = 5;
 const MIN_PRINT_DENSITY = 0.25;
-const DESK_DENSITY_FACTOR = 2;
+const DESK_DENSITY_FACTOR = 4;
 
 export interface Cell {
   center: Point;

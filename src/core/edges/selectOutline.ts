@@ -28,8 +28,7 @@ const MIN_EXTENSION_AREA_RATIO = 1.08;
 const MIN_EXTENSION_COVERAGE = 0.5;
 const MIN_SHARED_SIDE_COUNT = 2;
 /** It does so too, whatever its score, when it encloses the best one and the print around that. */
-const MIN_ENCLOSURE_COVERAGE = 0.65;
-const MIN_ENCLOSURE_SCORE_RATIO = 0;
+const MIN_ENCLOSURE_COVERAGE = 0.5;
 const ENCLOSURE_TOLERANCE = 3;
 
 /** The area between a side's fragments and its chord. */
@@ -103,8 +102,7 @@ export function selectOutline(
     const isComparable = score >= MIN_EXTENSION_SCORE_RATIO * candidates[0].score;
     if (
       (isComparable && isExtension(outline, selected)) ||
-      (score >= MIN_ENCLOSURE_SCORE_RATIO * candidates[0].score &&
-        enclosesMorePrint(outline, selected, cells))
+      enclosesMorePrint(outline, selected, cells)
     ) {
       selected = outline;
     }
