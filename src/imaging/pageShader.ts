@@ -30,9 +30,9 @@ half4 main(float2 position) {
   return half4(color * (1 - dimming), 1);
 }`;
 
-/** Paper keeps a trace of the light's page-wide falloff: it ends between 249 and 255. */
+/** Paper keeps a trace of the light's page-wide falloff: it ends between 250 and 255. */
 const FALLOFF_STRENGTH = 0.5;
-const MAX_FALLOFF = 0.025;
+const MAX_FALLOFF = 0.02;
 
 let effect: SkRuntimeEffect | null = null;
 

@@ -102,6 +102,17 @@ describe('shadow removal on a letter', () => {
   });
 });
 
+describe('shadow removal on a pale band', () => {
+  it('keeps the band behind white print', async () => {
+    const band = { x: 0, y: 0, w: 1240, h: 120, color: '#B4B4B4' };
+    const whiteLine = { x: 100, y: 50, w: 400, h: 16, color: 'white' };
+
+    const readColor = await scanShadedPaper({ ...LETTER, rectangles: [band, whiteLine] });
+
+    expect(Math.max(...readColor(band))).toBeLessThan(200);
+  });
+});
+
 describe('shadow removal on an ID', () => {
   const PINK_ID = { ...ID_FRONT, color: '#F0C8D0' };
   const { width, height, portrait } = PINK_ID;
@@ -130,6 +141,17 @@ describe('shadow removal on a dark business card', () => {
     const readColor = await scanShadedPaper(DARK_CARD, { mode: 'card', filter });
 
     expect(Math.max(...readColor({ x: 0, y: 0, w: 40, h: 40 }))).toBeLessThan(50);
+  });
+});
+
+describe('shadow removal on a gray business card', () => {
+  it('keeps white print lighter than the card', async () => {
+    const whiteLine = { x: 600, y: 20, w: 400, h: 12, color: 'white' };
+    const card = { ...BUSINESS_CARD, color: '#A0A0A0', rectangles: [whiteLine] };
+
+    const readColor = await scanShadedPaper(card, { mode: 'card' });
+
+    expect(readColor(whiteLine)[1] - readColor({ ...whiteLine, y: 50 })[1]).toBeGreaterThan(30);
   });
 });
 

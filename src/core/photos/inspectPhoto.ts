@@ -4,7 +4,7 @@ import type { PhotoFormat } from './types';
 
 export const MAX_PHOTO_MEGAPIXELS = 200;
 
-export type PhotoProblem = 'empty' | 'unsupported' | 'tooLarge' | 'truncated';
+type PhotoProblem = 'empty' | 'unsupported' | 'tooLarge' | 'truncated';
 
 function readHeader(bytes: Uint8Array): ImageMeta | null {
   try {

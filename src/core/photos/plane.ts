@@ -18,9 +18,11 @@ export function mapPlane(plane: Plane, transform: (value: number, index: number)
   return { ...plane, values };
 }
 
-export function createBorderMask({ width, height }: Size): Uint8Array {
+export function createBorderMask({ width, height }: Size, thickness: number): Uint8Array {
   const mask = new Uint8Array(width * height).fill(1);
-  for (let y = 1; y < height - 1; y++) mask.fill(0, y * width + 1, (y + 1) * width - 1);
+  for (let y = thickness; y < height - thickness; y++) {
+    mask.fill(0, y * width + thickness, (y + 1) * width - thickness);
+  }
   return mask;
 }
 
@@ -39,6 +41,15 @@ export function createLumaPlane(image: RgbaImage): Plane {
 
 export function mergeToLuma([red, green, blue]: Plane[]): Plane {
   return mapPlane(red, (value, index) => getLuma(value, green.values[index], blue.values[index]));
+}
+
+export function mergeToImage(channels: Plane[]): RgbaImage {
+  const { width, height } = channels[0];
+  const data = new Uint8Array(4 * width * height).fill(255);
+  channels.forEach(({ values }, channel) => {
+    for (let index = 0; index < values.length; index++) data[4 * index + channel] = values[index];
+  });
+  return { width, height, data };
 }
 
 /** Returns the level below which `fraction` of the values lie, counting those where `mask` is set. */
