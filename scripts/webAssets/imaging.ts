@@ -1,11 +1,11 @@
 import { build } from 'esbuild';
-import { copyEngineFile, ENGINES_DIRECTORY, PROJECT_ROOT } from './paths';
+import { copyPackageFiles, PROJECT_ROOT } from './paths';
 
-async function bundleCodecWorker(): Promise<void> {
+async function bundleCodecWorker(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: PROJECT_ROOT,
     entryPoints: ['src/platform/codecWorker/codec.worker.ts'],
-    outdir: ENGINES_DIRECTORY,
+    outdir: outputDirectory,
     bundle: true,
     minify: true,
     format: 'esm',
@@ -18,9 +18,9 @@ async function bundleCodecWorker(): Promise<void> {
   });
 }
 
-export async function prepareImagingAssets(): Promise<void> {
+export async function prepareImagingAssets(outputDirectory: string): Promise<void> {
   await Promise.all([
-    bundleCodecWorker(),
-    copyEngineFile('canvaskit-wasm/bin/full/canvaskit.wasm'),
+    bundleCodecWorker(outputDirectory),
+    copyPackageFiles(['canvaskit-wasm/bin/full/canvaskit.wasm'], outputDirectory),
   ]);
 }

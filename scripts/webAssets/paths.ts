@@ -5,15 +5,6 @@ export const PROJECT_ROOT = path.resolve(__dirname, '../..');
 export const PUBLIC_DIRECTORY = path.join(PROJECT_ROOT, 'public');
 export const ENGINES_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'engines');
 
-/** Copies a file from node_modules so that the web build serves it at `/engines/<basename>`. */
-export async function copyEngineFile(packageFilePath: string): Promise<void> {
-  await mkdir(ENGINES_DIRECTORY, { recursive: true });
-  await copyFile(
-    path.join(PROJECT_ROOT, 'node_modules', packageFilePath),
-    path.join(ENGINES_DIRECTORY, path.basename(packageFilePath)),
-  );
-}
-
 /** Copies files from node_modules into `outputDirectory`, under their base names. */
 export async function copyPackageFiles(
   packageFilePaths: string[],
