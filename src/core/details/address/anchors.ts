@@ -29,7 +29,7 @@ const ADDRESSEE_PREFIX = new RegExp(
   String.raw`(?:^|[\n\f])${createTermPattern(ADDRESSEE_PREFIXES)}[.:]?\s{1,2}$`,
 );
 const POSTAL_CODE_AND_TOWN =
-  /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4}-\d{3}) ?\D{3,30}(?:(?<=CEDEX ?)\d\d?)?$/i;
+  /^(?:\d{5}|[A-Z]{1,2}-\d{4,5}|\d\d-\d{3}|\d{4,5}-\d{3}) ?\D{3,30}(?:(?<=CEDEX ?)\d\d?)?$/i;
 const SHORT_POSTAL_CODE_AND_TOWN = /^(?:\d{4}|\d{3} \d\d) ?\D{3,30}$/;
 const REGION_AND_POSTAL_CODE = /^\D{0,30}\d{5,6}(?:-\d{4})?$/;
 const NAME_AND_NUMBER = /^\D{4,40}\d{1,4}[a-zA-Z]?(?:[/-]\d{1,3}){0,2}$/;

@@ -1,3 +1,4 @@
+import { hasUpperCase } from '../../text/characters';
 import { findPatternSpans, getSpanText, type TextSpan } from '../../text/spans';
 import { createTermSet } from '../../text/vocabulary';
 import { splitWhere } from '../splitWhere';
@@ -19,6 +20,9 @@ const MAX_BRIDGED_SEGMENT_COUNT = 3;
 
 const MAX_HOUSE_NUMBER_LENGTH = 5;
 
+const MAX_REMAINDER_LENGTH = 10;
+const LINE_REMAINDER = new RegExp(String.raw`^[A-Z\d .,/&()#-]{1,${MAX_REMAINDER_LENGTH}}$`);
+const LINE_BREAK = /[\n\f]/;
 const WEB_OR_EMAIL_ADDRESS = /(?<!\S)\S{0,80}(?:@|www\.|:\/\/)\S{1,200}/g;
 const AMBIGUOUS_LABEL_SET = createTermSet(AMBIGUOUS_LABELS);
 
@@ -111,6 +115,18 @@ function getStart(analysis: AnalyzedText, segment: AddressSegment): number {
     : segment.start;
 }
 
+/** A few capitals left over on an address's line are an unknown abbreviation: "V.LE". */
+function extendToLineEdges(text: string, { start, end }: TextSpan): TextSpan {
+  const before = text
+    .slice(Math.max(0, start - MAX_REMAINDER_LENGTH - 1), start)
+    .split(LINE_BREAK)
+    .pop();
+  const [after] = text.slice(end, end + MAX_REMAINDER_LENGTH + 1).split(LINE_BREAK);
+  const getLength = (remainder = '') =>
+    LINE_REMAINDER.test(remainder) && hasUpperCase(remainder) ? remainder.length : 0;
+  return { start: start - getLength(before), end: end + getLength(after) };
+}
+
 function maskOtherContent({ text, foldedText, labels, dates, quantities }: AnalyzedText): string {
   return maskSpans(text, [
     ...labels.filter((label) => !AMBIGUOUS_LABEL_SET.has(getSpanText(foldedText, label))),
@@ -131,7 +147,7 @@ export function findAddresses(analysis: AnalyzedText): TextSpan[] {
       if (!isAnchor(analysis, block, index)) continue;
       const start = getStart(analysis, block[findFirstIndex(analysis, block, index)]);
       index = findLastIndex(analysis, block, index);
-      spans.push({ start, end: block[index].end });
+      spans.push(extendToLineEdges(text, { start, end: block[index].end }));
     }
   }
   return spans;

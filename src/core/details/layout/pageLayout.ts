@@ -19,7 +19,7 @@ export interface PageLayout {
 }
 
 /** In line heights. */
-const MAX_LINE_GAP = 1.2;
+const MAX_LINE_GAP = 1.5;
 const MAX_ALIGNMENT_OFFSET = 2;
 const MAX_HEIGHT_RATIO = 2.2;
 

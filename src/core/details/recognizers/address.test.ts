@@ -17,6 +17,8 @@ describe('addressRecognizer', () => {
     '[14 bis place du Marché\n69003 LYON CEDEX 03]',
     '[9 rue des lilas]',
     '[Nerudova 12]',
+    '[VLE. MAZZINI 114/B\n00195 ROMA RM]',
+    '[R DAS ACACIAS 250\n01423-000 SAO PAULO]',
     'Mr Ciaran Walsh\n[Ballyvaughan\nKilcolgan\nCo. Galway]',
     '[88 Fox Run\nChapel Hill, North Carolina 27514]',
     '[Kalda 18, Tartu, Estonia]',

@@ -7,6 +7,7 @@ describe('cjkAddressRecognizer', () => {
     '[民權東路六段283巷165弄218號]',
     '[東京都千代田区霞が関2-1-2]',
     '[〒100-0013]',
+    '[大阪市北区梅田3-1-3\nサンハイツ 502]\n山田 太郎 様',
     '[서울특별시 종로구 세종대로 209]',
   ])('marks %j', (markedText) => expectMarkedDetails('address', markedText));
 

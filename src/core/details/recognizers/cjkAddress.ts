@@ -4,6 +4,8 @@ import { createPatternRecognizer } from './patternRecognizer';
 const NUMERAL = String.raw`[\d一二三四五六七八九十]`;
 const DISTRICT = '[省市县縣県区區郡镇鎮乡鄉村町시군구]';
 const DOOR = `${NUMERAL} ?(?:[号號番巷弄室楼樓栋棟组組鄰]|丁目)`;
+const ADDRESS_LINE = String.raw`(?:〒 ?\d{3}-?\d{4}|[${CJK}])(?: ?[${CJK}\dA-Z()-]){0,80}`;
+const BUILDING_LINE = String.raw`(?<=[\d号號])\n[${CJK}]{1,16} ?\d{1,4}[号號室]{0,2}(?![^\n\f])`;
 const ADDRESS_SIGN = new RegExp(
   [
     '^〒',
@@ -18,6 +20,6 @@ const ORGANIZATION = /(?:局|公司|会社|委员会|委員会|支行|政府)$/;
 /** Chinese, Japanese and Korean addresses, which run from the region down to the door. */
 export const cjkAddressRecognizer = createPatternRecognizer({
   category: 'address',
-  pattern: new RegExp(String.raw`(?:〒 ?\d{3}-?\d{4}|[${CJK}])(?: ?[${CJK}\dA-Z()-]){0,80}`, 'g'),
+  pattern: new RegExp(`${ADDRESS_LINE}(?:${BUILDING_LINE})?`, 'g'),
   validate: (value) => ADDRESS_SIGN.test(value) && (/\d/.test(value) || !ORGANIZATION.test(value)),
 });

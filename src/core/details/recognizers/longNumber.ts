@@ -5,7 +5,7 @@ import { isReference } from './patternRecognizer';
 
 // Eight digits in a row, or in groups after a sign for "number".
 const LONG_NUMBER =
-  /(?<![\w/=.,])[A-Z]{0,4}\d{8,30}[A-Z]{0,2}(?:[/-]\d{1,10}){0,3}|(?<=(?:#|\bN[or°]\.?:?) ?)\d(?:[ /-]?\d){7,29}/g;
+  /(?<![\w/=.,])(?:[A-Z\d]{0,7}[A-Z])?\d{8,30}[A-Z]{0,2}(?:[/-]\d{1,10}){0,3}|(?<=(?:#|\bN[or°]\.?:?) ?)\d(?:[ /-]?\d){7,29}/g;
 const UNSEPARATED_DATE = /^(?:20[0-4]\d[01]\d[0-3]\d|[0-3]\d[0-3]\d20[0-4]\d)$/;
 const ROUND_AMOUNT = /^[1-9]\d{3,5}0000$/;
 // More than this are a column of item codes.

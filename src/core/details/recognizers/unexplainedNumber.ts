@@ -8,7 +8,7 @@ const MIN_DIGIT_COUNT = 5;
 const MIXED_CODE = /^(?=(?:[A-Z]{0,12}\d){3})[A-Z\d]{7,20}$/;
 // A date that lost or gained separators still ends or begins with its year.
 const MISREAD_DATE = /^(?:\d{1,5}20[0-5]\d|20[0-5]\d{2,5})$/;
-const DAY_MONTH_YEAR = /^(\d\d)(\d\d)20(\d\d)$/;
+const DAY_MONTH_YEAR = /^(\d\d)(\d\d)(?:20)?(\d\d)$/;
 
 /** On an identity document, a long number is personal unless it is an issue or expiry date. */
 export const unexplainedNumberRecognizer: Recognizer = {

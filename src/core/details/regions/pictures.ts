@@ -23,7 +23,7 @@ const MARGINS: Record<'face' | 'barcode', { core: Margins; full: Margins }> = {
   },
 };
 
-const MIN_TEXT_CONFIDENCE = 0.8;
+// Shorter text is often the picture itself, misread.
 const MIN_TEXT_LENGTH = 4;
 
 function addMargins({ x, y, w, h }: Box, { side, top, bottom }: Margins): Box {
@@ -46,9 +46,7 @@ function avoidText(box: Box, core: Box, textBox: Box): Box {
 
 /** Grows faces into whole portraits and barcodes to their ends, up to the print around them. */
 export function findPictures({ faces, barcodes, textBlocks }: PageRecognition): Detail[] {
-  const legibleBlocks = textBlocks.filter(
-    ({ text, confidence }) => confidence >= MIN_TEXT_CONFIDENCE && text.length >= MIN_TEXT_LENGTH,
-  );
+  const legibleBlocks = textBlocks.filter(({ text }) => text.length >= MIN_TEXT_LENGTH);
   const createDetail = (category: keyof typeof MARGINS, detectedBox: Box): Detail => {
     const core = addMargins(detectedBox, MARGINS[category].core);
     // Text beside the picture comes first: cutting a side for it often spares the top.

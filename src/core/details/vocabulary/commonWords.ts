@@ -21,17 +21,17 @@ export const SALUTATIONS: Vocabulary = {
 
 /** What stands before the name at the head of a postal address. */
 export const ADDRESSEE_PREFIXES: Vocabulary = {
-  honorifics: `mr, mrs, ms, miss, mx, herr, herrn, frau, mme, mlle, madame, monsieur, sra, dhr, mevr,
-    sayın`,
+  honorifics: `mr, mrs, ms, miss, mx, herr, herrn, frau, mme, mlle, madame, monsieur, sra, dhr,
+    mevr, sayın`,
   headings: 'to, attn, bill to, billed to, ship to, sold to, deliver to, invoice to, service to',
 };
 
 /** Words that take a number without naming a street: "Chapter 12", "March 2021". */
 export const NUMBERED_NOUNS: Vocabulary = {
-  text: `page, chapter, article, section, clause, paragraph, schedule, annex, appendix, table, figure,
-    form, line, step, part, volume, act, rule, question, number, code, seite`,
-  time: `am, pm, day, days, week, weeks, month, months, year, years, hours, minutes, monday, tuesday,
-    wednesday, thursday, friday, saturday, sunday`,
+  text: `page, chapter, article, section, clause, paragraph, schedule, annex, appendix, table,
+    figure, form, line, step, part, volume, act, rule, question, number, code, seite`,
+  time: `am, pm, day, days, week, weeks, month, months, year, years, hours, minutes, monday,
+    tuesday, wednesday, thursday, friday, saturday, sunday`,
   other: `platform, flight, channel, track, season, episode, round, grade, size, counter, register,
     store, pump, windows, office, android, ios, iphone`,
 };

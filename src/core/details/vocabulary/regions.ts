@@ -3,7 +3,8 @@ import type { Vocabulary } from '../../text/vocabulary';
 /** Short and native names, besides the English ISO 3166 names that the `mrz` package lists. */
 export const COUNTRY_NAMES: Vocabulary = {
   en: `usa, united states, uk, united kingdom, great britain, england, scotland, wales,
-    northern ireland, netherlands, czech republic, russia, south korea, taiwan, turkey, vietnam, uae`,
+    northern ireland, netherlands, czech republic, russia, south korea, taiwan, turkey, vietnam,
+    uae`,
   native: `deutschland, österreich, schweiz, suisse, svizzera, españa, italia, nederland, belgië,
     belgique, sverige, norge, danmark, suomi, polska, česká republika, slovensko, slovenija,
     hrvatska, magyarország, türkiye, brasil, éire, eesti, latvija, lietuva, ελλάδα, россия`,

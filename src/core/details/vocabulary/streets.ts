@@ -28,10 +28,10 @@ export const LEADING_STREET_TYPES: Vocabulary = {
 
 /** Street types that are also ordinary words, and count only when capitalised. */
 export const AMBIGUOUS_STREET_TYPES: Vocabulary = {
-  en: `drive, dr, way, place, pl, court, close, square, circle, cir, gardens, grove, hill, park, row,
-    walk, trail, loop, alley, parade, quay, wharf, heights, ridge, rise, view, green, creek, pike,
-    crossing, circuit, esplanade, broadway, plaza, cottage, colony, house, mansions, wynd, brae,
-    meadow, meadows, chase, croft, estate, yard, path, cove, point, landing, manor, villas`,
+  en: `drive, dr, way, place, pl, court, close, square, circle, cir, gardens, grove, hill, park,
+    row, walk, trail, loop, alley, parade, quay, wharf, heights, ridge, rise, view, green, creek,
+    pike, crossing, circuit, esplanade, broadway, plaza, cottage, colony, house, mansions, wynd,
+    brae, meadow, meadows, chase, croft, estate, yard, path, cove, point, landing, manor, villas`,
   other:
     'via, largo, route, cours, ronda, ring, markt, gate, résidence, cité, lotissement, edificio, tee, tie',
 };
@@ -67,8 +67,8 @@ export const AMBIGUOUS_UNIT_TYPES: Vocabulary = {
 /** Lower-case words inside the names of streets and towns. */
 export const NAME_PARTICLES: Vocabulary = {
   en: 'of, upon',
-  romance: `bis, de, du, des, la, le, les, sur, sous, en, del, los, las, el, y, do, da, dos, das, e, di,
-    dei, della, delle, degli, al`,
+  romance: `bis, de, du, des, la, le, les, sur, sous, en, del, los, las, el, y, do, da, dos, das, e,
+    di, dei, della, delle, degli, al`,
   germanic: 'am, im, der, den, dem, bei, ob, van, aan, op, ter',
   slavic: 'nad, pod, na, pri, u, v, z',
 };
