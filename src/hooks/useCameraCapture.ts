@@ -35,6 +35,12 @@ export function useCameraCapture(camera: CameraDevice | null, flow: CaptureFlow)
     onError: showErrorToast,
   });
 
+  async function takePhoto(): Promise<boolean> {
+    if (!camera) return false;
+    const [outcome] = await Promise.allSettled([shutter.mutateAsync(camera)]);
+    return outcome.status === 'fulfilled';
+  }
+
   const isBusy =
     shutter.isPending ||
     flow.isPicking ||
@@ -45,7 +51,7 @@ export function useCameraCapture(camera: CameraDevice | null, flow: CaptureFlow)
     camera,
     canAutoCapture: isAutoCaptureOn && !isBusy,
     lastPageSignature: lastSignature.data,
-    onCapture: () => camera && shutter.mutate(camera),
+    onCapture: takePhoto,
   });
 
   return { ...tracking, isAutoCaptureOn, isCapturing: shutter.isPending };

@@ -9,11 +9,12 @@ interface PageTrackingOptions {
   canAutoCapture: boolean;
   /** The draft's last page, which may still be under the camera when Capture opens. */
   lastPageSignature?: PageSignature | null;
-  onCapture: () => void;
+  /** Resolves with false when no photo was taken. */
+  onCapture: () => Promise<boolean>;
 }
 
 // Comparing with every page would slow each frame, and mistake more new pages for old ones.
-const REMEMBERED_PAGE_COUNT = 3;
+const HISTORY_LENGTH = 3;
 
 /** Follows the page in the camera's frames, and calls `onCapture` once for each steady page. */
 export function usePageTracking({
@@ -26,14 +27,10 @@ export function usePageTracking({
   const [frameSize, setFrameSize] = useState<Size | null>(null);
   const signaturesRef = useRef<PageSignature[]>([]);
 
-  function capturePage(page = track.page) {
-    if (page) {
-      signaturesRef.current = [page.signature, ...signaturesRef.current].slice(
-        0,
-        REMEMBERED_PAGE_COUNT,
-      );
-    }
-    onCapture();
+  async function capturePage(page = track.page) {
+    const isTaken = await onCapture();
+    if (!isTaken || !page) return;
+    signaturesRef.current = [...signaturesRef.current, page.signature].slice(-HISTORY_LENGTH);
   }
 
   useCameraFrames(camera, (frame) => {
@@ -47,7 +44,7 @@ export function usePageTracking({
     });
     setTrack(nextTrack);
     if (frame) setFrameSize(frame.size);
-    if (nextTrack.status === 'due') capturePage(nextTrack.page);
+    if (nextTrack.status === 'due') void capturePage(nextTrack.page);
   });
 
   return { track, frameSize, capturePage: () => capturePage() };

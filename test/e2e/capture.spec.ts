@@ -18,7 +18,6 @@ const getAutoSwitch = (page) => page.getByRole('switch', { name: 'Auto capture' 
 
 async function startCamera(page, mode, papers) {
   await setCameraVideo(papers);
-  await page.goto('/');
   await openCapture(page, mode);
 }
 
@@ -29,6 +28,8 @@ async function startManualCamera(page, mode, papers) {
   await pressButton(page, 'Close');
   await startCamera(page, mode, papers);
 }
+
+test.beforeEach(({ page }) => page.goto('/'));
 
 test('check 2: ID capture', async ({ page }) => {
   await startManualCamera(page, 'id', [ID_FRONT, ID_BACK]);
@@ -81,6 +82,7 @@ test('returning to the camera does not take the last page again', async ({ page 
 
 test('auto capture stays off after a restart', async ({ page }) => {
   await startManualCamera(page, 'document', [INVOICE]);
+  await page.reload();
   await expect(getVisibleText(page, 'Ready. Take the photo')).toBeVisible();
   await waitForVideoLoop(page, 1);
   await expect(getVisibleText(page, '0 pages')).toBeVisible();

@@ -15,6 +15,8 @@ const BACKGROUND_RADIUS = 2;
 const MAX_CONTRAST = 0.04;
 /** The contrast of sensor noise. Without it, two views of a blank page would differ. */
 const NOISE_CONTRAST = 0.005;
+/** Two views of one page score about 0.9, and two pages of one template about 0.6. */
+const MIN_SAME_PAGE_SIMILARITY = 0.7;
 
 function sampleGrid(frame: RgbaImage, corners: Quad): Float32Array {
   const homography = createHomography(scaleQuad(corners, frame));
@@ -62,8 +64,8 @@ function rotateSignature(signature: PageSignature): PageSignature {
   return mapGrid(signature, (row, column) => signature[(GRID_SIZE - 1 - column) * GRID_SIZE + row]);
 }
 
-/** The contrast and structure term of SSIM. */
-function getAlignedSimilarity(a: PageSignature, b: PageSignature): number {
+/** The contrast and structure term of SSIM: 1 for equal signatures, near 0 for unrelated ones. */
+function getSimilarity(a: PageSignature, b: PageSignature): number {
   const noiseEnergy = 2 * a.length * NOISE_CONTRAST ** 2;
   let product = 0;
   let energy = 0;
@@ -74,9 +76,12 @@ function getAlignedSimilarity(a: PageSignature, b: PageSignature): number {
   return (2 * product + noiseEnergy) / (energy + noiseEnergy);
 }
 
-/** 1 for the same print in any of the four rotations; near 0 for unrelated pages. */
-export function getSimilarity(a: PageSignature, b: PageSignature): number {
-  const rotations = [b];
-  for (let index = 0; index < 3; index++) rotations.push(rotateSignature(rotations[index]));
-  return Math.max(...rotations.map((rotated) => getAlignedSimilarity(a, rotated)));
+/** True when the signatures show the same print in any of the four rotations. */
+export function isSamePage(a: PageSignature, b: PageSignature): boolean {
+  let rotated = b;
+  for (let quarterTurns = 0; quarterTurns < 4; quarterTurns++) {
+    if (getSimilarity(a, rotated) >= MIN_SAME_PAGE_SIMILARITY) return true;
+    rotated = rotateSignature(rotated);
+  }
+  return false;
 }

@@ -1,7 +1,7 @@
 import { getBoundingBox, mapQuad, type Quad } from '../geometry';
 import { alignCorners, getMaxCornerDistance } from './corners';
 import type { PageObservation } from './observePage';
-import { getSimilarity, type PageSignature } from './pageSignature';
+import { isSamePage, type PageSignature } from './pageSignature';
 
 /** `steady` lasts for the countdown; `due` follows it and means that the photo can be taken. */
 export type TrackingStatus =
@@ -39,9 +39,6 @@ const OUTLIER_DISTANCE = 0.06;
 const MIN_PAGE_EXTENT = 0.4;
 const SMOOTHING_FACTOR = 0.6;
 const MAX_IGNORED_OUTLIERS = 1;
-const MIN_SAME_PAGE_SIMILARITY = 0.7;
-/** Lower, because a page that has stayed in view is unlikely to have been exchanged. */
-const MIN_CONTINUOUS_SIMILARITY = 0.55;
 
 function smoothCorners(displayed: Quad, detected: Quad): Quad {
   const distance = getMaxCornerDistance(displayed, detected);
@@ -57,15 +54,12 @@ function getPageDistance(a: PageObservation, b: PageObservation): number {
   return getMaxCornerDistance(a.corners, alignCorners(b.corners, a.corners));
 }
 
-function isContinuous(earlier: PageObservation, page: PageObservation): boolean {
-  return getSimilarity(earlier.signature, page.signature) >= MIN_CONTINUOUS_SIMILARITY;
-}
-
 function isCaptured(track: PageTrack, page: PageObservation, signatures: PageSignature[]): boolean {
   // Following the page from frame to frame covers slow changes of angle and light.
-  if (track.status === 'captured' && track.page && isContinuous(track.page, page)) return true;
-  return signatures.some(
-    (signature) => getSimilarity(signature, page.signature) >= MIN_SAME_PAGE_SIMILARITY,
+  const previousSignatures =
+    track.status === 'captured' && track.page ? [track.page.signature] : [];
+  return [...previousSignatures, ...signatures].some((signature) =>
+    isSamePage(signature, page.signature),
   );
 }
 
@@ -89,7 +83,7 @@ function updateCountdown(
   const isSteady =
     anchor &&
     getPageDistance(anchor.page, page) < STEADY_DISTANCE &&
-    isContinuous(anchor.page, page);
+    isSamePage(anchor.page.signature, page.signature);
   if (!isSteady) return { status: 'found', anchor: { page, timeMs } };
   return { status: timeMs - anchor.timeMs < COUNTDOWN_MS ? 'steady' : 'due', anchor };
 }
