@@ -1,5 +1,5 @@
 import { buildIndexText, foldSearchText } from '@/core/search';
-import type { Transaction } from './database';
+import type { SqlReader, Transaction } from './database';
 
 /** An expression on a row of `scans`: a JSON array of its searchable texts, the title aside. */
 export const SEARCHABLE_TEXTS_SQL = `(
@@ -25,4 +25,12 @@ export async function refreshSearchIndex(tx: Transaction, scanId: string): Promi
     foldSearchText(scan.title),
     buildIndexText([scan.title, ...JSON.parse(scan.texts)]),
   ]);
+}
+
+/** The number of scans with a page whose text is not searchable yet. */
+export async function countPendingScans(reader: SqlReader): Promise<number> {
+  const [{ count }] = await reader.getAll<{ count: number }>(
+    "SELECT count(DISTINCT scanId) AS count FROM pages WHERE ocrStatus = 'pending'",
+  );
+  return count;
 }

@@ -8,19 +8,21 @@ const FIELDS = [
   { labelWidth: 38, valueWidth: 58, isHidden: true },
   { labelWidth: 30, valueWidth: 88, isHidden: true },
 ];
-const WATERMARK_OFFSETS = [-70, -10, -100, -40];
+const WATERMARK_OFFSETS = [-24, -4, -38, -16, -30, 0];
+const WATERMARK_WORD_WIDTHS = [18, 24, 38, 20, 28, 16, 34, 22];
 
 /** An identity card with its details covered, under a watermark. */
 export function RedactedIdPicture() {
   const palette = usePalette();
   const paper = { backgroundColor: palette.paper, boxShadow: `0 6px 16px ${palette.shadow}` };
   const print = { backgroundColor: palette.inputBorder };
+  const brand = { backgroundColor: palette.brand };
   const cover = { backgroundColor: palette.viewer };
   return (
     <View aria-hidden style={styles.picture}>
       <View style={[styles.card, styles.backCard, paper]} />
       <View style={[styles.card, styles.frontCard, paper]}>
-        <View style={[styles.heading, { backgroundColor: palette.brand }]} />
+        <View style={[styles.heading, brand]} />
         <View style={styles.content}>
           <View style={styles.portrait}>
             <View style={[StyleSheet.absoluteFill, styles.portraitBackground, print]} />
@@ -43,23 +45,19 @@ export function RedactedIdPicture() {
         </View>
         <View style={styles.watermark}>
           {WATERMARK_OFFSETS.map((marginLeft) => (
-            <AppText
-              key={marginLeft}
-              variant="labelSmall"
-              color="brand"
-              numberOfLines={1}
-              allowFontScaling={false}
-              style={{ marginLeft }}
-            >
-              {`${messages.home.firstRun.watermark}  ·  `.repeat(3)}
-            </AppText>
+            <View key={marginLeft} style={[styles.watermarkLine, { marginLeft }]}>
+              {WATERMARK_WORD_WIDTHS.map((width) => (
+                <View key={width} style={[styles.watermarkWord, brand, { width }]} />
+              ))}
+            </View>
           ))}
         </View>
       </View>
-      <View
-        style={[styles.badge, { backgroundColor: palette.brand, borderColor: palette.brandTint }]}
-      >
-        <Icon name="shield-checkmark" size={20} color="onBrand" />
+      <View style={[styles.stamp, brand, { borderColor: palette.brandTint }]}>
+        <Icon name="shield-checkmark" size={14} color="onBrand" />
+        <AppText variant="labelSmall" color="onBrand" allowFontScaling={false}>
+          {messages.home.firstRun.watermark}
+        </AppText>
       </View>
     </View>
   );
@@ -83,19 +81,24 @@ const styles = StyleSheet.create({
   hiddenValue: { height: 13, borderRadius: 2 },
   watermark: {
     position: 'absolute',
-    top: -8,
-    left: -20,
+    top: -6,
     width: 240,
-    gap: 20,
-    opacity: 0.45,
-    transform: [{ rotate: '-20deg' }],
+    gap: 22,
+    opacity: 0.22,
+    transform: [{ rotate: '-22deg' }],
   },
-  badge: {
+  watermarkLine: { flexDirection: 'row', gap: 6 },
+  watermarkWord: { height: 5, borderRadius: radii.pill },
+  stamp: {
     position: 'absolute',
-    right: -20,
-    bottom: -8,
-    padding: 8,
+    right: -36,
+    bottom: -12,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 5,
+    paddingHorizontal: 10,
+    paddingVertical: 5,
     borderRadius: radii.pill,
-    borderWidth: 3,
+    borderWidth: 2,
   },
 });

@@ -10,6 +10,7 @@ import { LibraryBand } from './LibraryBand';
 import { LibraryEmptyState } from './LibraryEmptyState';
 import { LibraryTabs, type LibraryTab } from './LibraryTabs';
 import { ModeFilter } from './ModeFilter';
+import { PendingScansNotice } from './PendingScansNotice';
 import { ScanList } from './ScanList';
 import { SearchField } from './SearchField';
 import { SelectionActions } from './SelectionActions';
@@ -64,6 +65,7 @@ export function LibraryBrowser() {
       ) : (
         <>
           <ModeFilter selectedMode={mode} onChange={setMode} />
+          <PendingScansNotice isSearching={terms.length > 0} />
           <ScanList
             filter={filter}
             selection={selection}

@@ -12,13 +12,16 @@ interface ScanCaptionProps {
   terms?: readonly string[];
 }
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export function ScanCaption({ scan, terms = [] }: ScanCaptionProps) {
   const snippet = useMemo(() => findSnippet(scan.searchableTexts, terms), [scan, terms]);
+  const pageCount = messages.common.pageCount(scan.pageCount).replace(' ', NO_BREAK_SPACE);
   return (
     <View style={styles.caption}>
       <HighlightedText variant="titleSmall" numberOfLines={2} text={scan.title} terms={terms} />
       <AppText variant="bodySmall" color="secondaryText">
-        {`${formatDate(scan.createdAt)} · ${messages.common.pageCount(scan.pageCount)}`}
+        {`${formatDate(scan.createdAt)} · ${pageCount}`}
       </AppText>
       {snippet !== null && (
         <HighlightedText variant="bodySmall" numberOfLines={2} text={snippet} terms={terms} />

@@ -11,7 +11,6 @@ interface ScanThumbnailProps {
 
 export function ScanThumbnail({ scan, style = styles.rowSize }: ScanThumbnailProps) {
   const { control, border } = usePalette();
-  const { icon, tone } = MODE_APPEARANCE[scan.mode];
   return (
     <View style={[styles.frame, { backgroundColor: control, borderColor: border }, style]}>
       <StoredImage
@@ -22,7 +21,7 @@ export function ScanThumbnail({ scan, style = styles.rowSize }: ScanThumbnailPro
         style={styles.image}
       />
       <View style={styles.badge}>
-        <TintedIcon name={icon} tone={tone} size={22} />
+        <TintedIcon name={MODE_APPEARANCE[scan.mode].icon} size={22} />
       </View>
     </View>
   );

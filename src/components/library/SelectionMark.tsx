@@ -13,7 +13,7 @@ export function SelectionMark({ index, style }: SelectionMarkProps) {
   const palette = usePalette();
   const colors =
     index < 0
-      ? { backgroundColor: palette.card, borderColor: palette.inputBorder }
+      ? { borderColor: palette.inputBorder }
       : { backgroundColor: palette.brand, borderColor: palette.brand };
   return (
     <View aria-hidden style={[styles.mark, colors, style]}>

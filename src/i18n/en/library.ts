@@ -6,6 +6,8 @@ export const library = {
   search: 'Search',
   searchPlaceholder: 'Search titles and text',
   clearSearch: 'Clear search',
+  pendingScans: (count: number) =>
+    `${common.scanCount(count)} still being read. More matches may appear.`,
   tabs: { scans: 'Scans', folders: 'Folders' },
   allModes: 'All',
   modeFilters: {
