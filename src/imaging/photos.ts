@@ -1,3 +1,5 @@
+// Everything that photo processing needs, as one lazily loaded module.
+export { inspectPhoto } from '@/core/photos/inspectPhoto';
 export { decodeFrame, decodePhoto } from './photoDecoder';
 export {
   findPhotoCorners,

@@ -1,8 +1,7 @@
 import { imageMeta, type ImageMeta } from 'image-meta';
 import { COMPLETENESS_CHECKS } from './fileCompleteness';
+import { MAX_PHOTO_MEGAPIXELS } from './photoSize';
 import type { PhotoFormat } from './types';
-
-export const MAX_PHOTO_MEGAPIXELS = 200;
 
 type PhotoProblem = 'empty' | 'unsupported' | 'tooLarge' | 'truncated';
 

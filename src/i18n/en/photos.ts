@@ -1,4 +1,4 @@
-import { MAX_PHOTO_MEGAPIXELS } from '@/core/photos/inspectPhoto';
+import { MAX_PHOTO_MEGAPIXELS } from '@/core/photos/photoSize';
 
 export const photos = {
   empty: (name: string) => `“${name}” is empty.`,

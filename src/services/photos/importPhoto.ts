@@ -1,5 +1,4 @@
 import { isStorageFullError, UserFacingError } from '@/core/errors';
-import { inspectPhoto } from '@/core/photos';
 import { messages } from '@/i18n';
 import type { ImportedPhoto, ImportOptions } from '@/imaging/photos';
 import { readLocalUri } from '@/platform/readLocalUri';
@@ -21,7 +20,7 @@ export function importPhoto(
     if (isStorageFullError(cause)) throw cause;
     throw new UserFacingError(messages.photos.unreadable(name), { cause });
   }
-  return queuePhotoTask(async ({ decodePhoto, processPhoto }) => {
+  return queuePhotoTask(async ({ inspectPhoto, decodePhoto, processPhoto }) => {
     const bytes = await readLocalUri(uri).catch(throwUnreadable);
     const inspection = inspectPhoto(bytes);
     if ('problem' in inspection)
