@@ -10,9 +10,10 @@ const createProject = (platform) => ({
   },
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts'],
+  transform: { '\\.mjs$': 'babel-jest' },
   // These packages ship untranspiled sources or only ES modules.
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@?expo|@shopify|standard-navigation|p-limit|p-timeout|yocto-queue|mrz|@noble))',
+    'node_modules/(?!(@?react-native|@?expo|@shopify|standard-navigation|p-limit|p-timeout|yocto-queue|mrz|image-meta|@noble))',
   ],
 });
 
