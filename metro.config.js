@@ -1,3 +1,4 @@
 const { createMetroConfig } = require('./scripts/createMetroConfig');
 
-module.exports = createMetroConfig(__dirname);
+// Blocked so that a production build fails if anything imports a stand-in.
+module.exports = createMetroConfig(__dirname, { blockedDirectories: ['dev', 'test'] });
