@@ -3,7 +3,7 @@ import type { AppStorage } from '@/services/storage';
 import { STORAGE_QUERY_KEY } from '@/store/queryClient';
 import { getStorage } from '@/store/servicesStore';
 
-/** Reads from storage, and again after every commit. `query` must not write. */
+/** Reads from storage, and again after every commit, so `query` must not commit on every call. */
 export function useStorageQuery<Data>(
   key: QueryKey,
   query: (storage: AppStorage) => Promise<Data>,

@@ -14,7 +14,7 @@ const sharedColors = {
   warning: '#F59E0B',
   plusBadge: '#FF8A1F',
   onPlusBadge: '#0F172A',
-  backdrop: 'rgba(15, 23, 42, 0.6)',
+  backdrop: 'rgba(2, 6, 16, 0.62)',
   shadow: 'rgba(15, 23, 42, 0.07)',
   /** The black area behind pages and the camera, and what is drawn on it. */
   viewer: '#000000',
