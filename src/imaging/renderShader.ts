@@ -1,16 +1,9 @@
-import {
-  ClipOp,
-  Skia,
-  type SkCanvas,
-  type SkImage,
-  type SkShader,
-  type SkSurface,
-} from '@shopify/react-native-skia';
+import { Skia, type SkImage, type SkShader, type SkSurface } from '@shopify/react-native-skia';
 import type { RgbaImage } from '@/core/edges';
 import type { Size } from '@/core/geometry';
 import { runWithDisposalAsync } from './disposal';
 import { BYTES_PER_PIXEL, createCpuSurface, createImage, readArea } from './pixels';
-import { fillWithShader } from './sampling';
+import { fillRect } from './sampling';
 import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
@@ -31,20 +24,11 @@ function getGpuSurface(): SkSurface | null {
 
 /** A lost GPU context reports no error; it only stops changing the pixels that are read back. */
 function isSurfaceWorking(surface: SkSurface): boolean {
-  return [0, 255].every((level) => {
-    const color = Skia.Color(`rgb(${level}, 0, 0)`);
-    const pixel = drawAndRead(surface, { width: 1, height: 1 }, (canvas) => canvas.clear(color));
-    return pixel.data[0] === level;
-  });
-}
-
-function drawAndRead(surface: SkSurface, size: Size, draw: (canvas: SkCanvas) => void): RgbaImage {
   const canvas = surface.getCanvas();
-  canvas.save();
-  canvas.clipRect({ x: 0, y: 0, ...size }, ClipOp.Intersect, false);
-  draw(canvas);
-  canvas.restore();
-  return readArea(canvas, size);
+  return [0, 255].every((level) => {
+    canvas.clear(Skia.Color(`rgb(${level}, 0, 0)`));
+    return readArea(canvas, { width: 1, height: 1 }).data[0] === level;
+  });
 }
 
 async function renderInBands(
@@ -52,15 +36,16 @@ async function renderInBands(
   shader: SkShader,
   { width, height }: Size,
 ): Promise<RgbaImage> {
+  const canvas = surface.getCanvas();
   const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
   for (let top = 0; top < height; top += surface.height()) {
     await yieldToEventLoop();
     const bandSize = { width, height: Math.min(surface.height(), height - top) };
-    const band = drawAndRead(surface, bandSize, (canvas) => {
-      canvas.translate(0, -top);
-      fillWithShader(canvas, shader);
-    });
-    data.set(band.data, top * width * BYTES_PER_PIXEL);
+    canvas.save();
+    canvas.translate(0, -top);
+    fillRect(canvas, { x: 0, y: top, ...bandSize }, shader);
+    canvas.restore();
+    data.set(readArea(canvas, bandSize).data, top * width * BYTES_PER_PIXEL);
   }
   return { width, height, data };
 }
