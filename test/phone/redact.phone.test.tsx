@@ -81,7 +81,7 @@ it('covers a drawn box', async () => {
 it('adds a tapped word to the always-hidden words', async () => {
   await renderRedact();
 
-  await fireGesture('page-tap', [getTouch(getBoxCenter(NAME_BOX))]);
+  await fireGesture('page-tap', [{ state: State.ACTIVE, ...getTouch(getBoxCenter(NAME_BOX)) }]);
   await pressButton('Always hide this');
 
   expect(await screen.findByLabelText('Always-hidden word: 1 of 1 hidden')).toBeOnTheScreen();
