@@ -4,9 +4,8 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { PAGE_MARGIN } from '@/components/viewer/viewport';
 import { getBoxCenter, getCoverage } from '@/core/geometry';
 import { renderRedaction } from '@/imaging/renderRedaction';
-import { LETTER_LINES, pressButton, renderScanRoute } from './renderScanRoute';
+import { LETTER_LINES, pressButton, renderScanDetail } from './renderScanDetail';
 
-jest.mock('expo-contacts', () => ({}));
 jest.mock('@/imaging/renderRedaction', () => ({
   renderRedaction: jest.fn(async () => ({ bytes: Uint8Array.of(1) })),
 }));
@@ -21,7 +20,9 @@ function flushTimers() {
 }
 
 async function renderRedact(options?) {
-  const result = await renderScanRoute('/redact', options);
+  const result = await renderScanDetail(options);
+  await pressButton('Redact');
+  await screen.findByText('Hide all');
   const side = DISPLAY_SIDE + 2 * PAGE_MARGIN;
   fireEvent(await screen.findByTestId('page-viewer'), 'layout', {
     nativeEvent: { layout: { width: side, height: side } },

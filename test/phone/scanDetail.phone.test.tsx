@@ -3,23 +3,22 @@ import { setStringAsync } from 'expo-clipboard';
 import { getScan } from '@/db/scans';
 import { addHiddenWord } from '@/services/hiddenWords';
 import { renderApp } from './renderApp';
-import { pressButton, renderScanRoute, SCAN_ID } from './renderScanRoute';
+import { pressButton, renderScanDetail, SCAN_ID } from './renderScanDetail';
 
-jest.mock('expo-contacts', () => ({}));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock('@/imaging/renderRedaction', () => ({
   renderRedaction: async () => ({ bytes: Uint8Array.of(1) }),
 }));
 
 it('shows the recognised text and the number of details found', async () => {
-  await renderScanRoute('/');
+  await renderScanDetail();
 
   expect(await screen.findByText(/Signed by Rivera/)).toBeOnTheScreen();
   expect(screen.getByText('1 personal detail found.')).toBeOnTheScreen();
 });
 
 it('copies only the visible text of the redacted version', async () => {
-  await renderScanRoute('/', {
+  await renderScanDetail({
     seed: (storage) => addHiddenWord(storage, { text: 'Rivera', caseSensitive: false }),
   });
   await screen.findByText(/Signed by/);
@@ -31,7 +30,7 @@ it('copies only the visible text of the redacted version', async () => {
 });
 
 it('retries a failed recognition', async () => {
-  await renderScanRoute('/', { ocrStatus: 'failed' });
+  await renderScanDetail({ ocrStatus: 'failed' });
 
   await pressButton('Retry text recognition');
 
@@ -39,7 +38,7 @@ it('retries a failed recognition', async () => {
 });
 
 it('renames the scan from its title', async () => {
-  await renderScanRoute('/');
+  await renderScanDetail();
 
   await pressButton('Rename: Untitled');
   fireEvent.changeText(await screen.findByDisplayValue('Untitled'), 'Lease');
@@ -49,7 +48,7 @@ it('renames the scan from its title', async () => {
 });
 
 it('adds a tag', async () => {
-  await renderScanRoute('/');
+  await renderScanDetail();
 
   await pressButton('Add tag');
   fireEvent.changeText(await screen.findByLabelText('Tag'), 'flat');
@@ -59,7 +58,7 @@ it('adds a tag', async () => {
 });
 
 it('deletes the scan after a confirmation', async () => {
-  const { storage } = await renderScanRoute('/');
+  const { storage } = await renderScanDetail();
 
   await pressButton('Delete');
   await screen.findByText('Cancel');
@@ -70,7 +69,7 @@ it('deletes the scan after a confirmation', async () => {
 });
 
 it('shows the contact form and the same actions for a card', async () => {
-  await renderScanRoute('/', { mode: 'card' });
+  await renderScanDetail({ mode: 'card' });
 
   expect(await screen.findByText('Save to Contacts')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Redact' })).toBeOnTheScreen();

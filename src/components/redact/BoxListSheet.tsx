@@ -1,23 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, IconButton, SectionLabel, Sheet, SwitchRow } from '@/components/ui';
-import type { TextBlock } from '@/core/model';
 import { getVisibleTextBlocks } from '@/core/redaction';
 import { messages } from '@/i18n';
 import { getPageLabel } from '@/i18n/getPageLabel';
 import { CategoryDot } from './CategoryDot';
 import type { Editor } from './useRedactionEditor';
+import { useTextBlocks } from './useTextBlocks';
 
 interface BoxListSheetProps {
   editor: Editor;
-  textBlocks: TextBlock[];
   onClose: () => void;
 }
 
 const { list, categories } = messages.redact;
 
 /** The page's boxes and remaining text as a list, for screen readers and for very small print. */
-export function BoxListSheet({ editor, textBlocks, onClose }: BoxListSheetProps) {
+export function BoxListSheet({ editor, onClose }: BoxListSheetProps) {
   const { page, pageIndex, pageDetections } = editor;
+  const { data: textBlocks = [] } = useTextBlocks(page);
   const unboxedLines = getVisibleTextBlocks(
     textBlocks,
     pageDetections.map(({ box }) => box),

@@ -1,15 +1,15 @@
 import { PageViewer } from '@/components/viewer/PageViewer';
-import type { Detection, Page, TextBlock } from '@/core/model';
+import type { Detection, Page } from '@/core/model';
 import { findNearestTarget, findTapTarget, type PageTap } from '@/core/redaction';
 import { ActiveBox } from './ActiveBox';
 import { DetectionBox } from './DetectionBox';
 import { useBoxDrag } from './useBoxDrag';
 import type { Editor } from './useRedactionEditor';
+import { useTextBlocks } from './useTextBlocks';
 
 interface RedactionCanvasProps {
   pages: Page[];
   editor: Editor;
-  textBlocks: TextBlock[];
 }
 
 function isTappedWord({ category, matchedText, hidden }: Detection): boolean {
@@ -17,8 +17,9 @@ function isTappedWord({ category, matchedText, hidden }: Detection): boolean {
 }
 
 /** The current page with its boxes, and the gestures that edit them. */
-export function RedactionCanvas({ pages, editor, textBlocks }: RedactionCanvasProps) {
+export function RedactionCanvas({ pages, editor }: RedactionCanvasProps) {
   const { pageDetections, selectedDetection, isDrawing, edits } = editor;
+  const textQuery = useTextBlocks(editor.page);
   const { draggedBox, dragHandler } = useBoxDrag({
     isDrawing,
     selectedBox: selectedDetection?.box,
@@ -28,7 +29,9 @@ export function RedactionCanvas({ pages, editor, textBlocks }: RedactionCanvasPr
     },
   });
 
-  function handleTap(tap: PageTap) {
+  async function handleTap(tap: PageTap) {
+    // A tap can come before the page's words have loaded.
+    const textBlocks = textQuery.data ?? (await textQuery.refetch()).data ?? [];
     const target = findTapTarget(pageDetections, textBlocks, tap);
     if (!target) {
       editor.selectBox();

@@ -3,8 +3,6 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { RecognitionNotice } from '@/components/scan/RecognitionNotice';
 import { Button, ProgressDialog, ScreenHeader, ThumbnailStrip } from '@/components/ui';
 import { PageStepper } from '@/components/viewer/PageStepper';
-import { listTextBlocks } from '@/db/recognition';
-import { useStorageQuery } from '@/hooks/useStorageQuery';
 import { messages } from '@/i18n';
 import { summarizeRedaction, type ScanRedaction } from '@/services/redaction';
 import { TOUCH_TARGET } from '@/theme';
@@ -12,11 +10,11 @@ import { BoxListSheet } from './BoxListSheet';
 import { CategoryBar } from './CategoryBar';
 import { EditorActions } from './EditorActions';
 import { EditorStatus } from './EditorStatus';
+import { PageBadge } from './PageBadge';
 import { RedactionCanvas } from './RedactionCanvas';
 import { SelectionBar } from './SelectionBar';
 import { useApplyRedaction } from './useApplyRedaction';
 import { useRedactionEditor } from './useRedactionEditor';
-import { PageBadge } from './PageBadge';
 
 interface RedactionEditorProps {
   redaction: ScanRedaction;
@@ -32,10 +30,6 @@ export function RedactionEditor({ redaction, initialPageId }: RedactionEditorPro
   const { page, pageIndex, selectPage, selectedDetection } = editor;
   const applyTask = useApplyRedaction(scan.id, editor);
   const [isListOpen, setIsListOpen] = useState(false);
-  const { data: textBlocks = [] } = useStorageQuery(
-    ['textBlocks', page.processedPath],
-    ({ database }) => listTextBlocks(database, page.id),
-  );
   const hasRoomForThumbnails = useWindowDimensions().height >= MIN_HEIGHT_FOR_THUMBNAILS;
   const summary = summarizeRedaction(redaction);
   const isRecognized = pages.every(({ ocrStatus }) => ocrStatus === 'done');
@@ -58,7 +52,7 @@ export function RedactionEditor({ redaction, initialPageId }: RedactionEditorPro
           <RecognitionNotice scan={scan} summary={summary} />
         </View>
       )}
-      <RedactionCanvas pages={pages} editor={editor} textBlocks={textBlocks} />
+      <RedactionCanvas pages={pages} editor={editor} />
       {pages.length > 1 && !hasRoomForThumbnails && (
         <PageStepper pageIndex={pageIndex} pageCount={pages.length} onPageChange={selectPage} />
       )}
@@ -87,13 +81,7 @@ export function RedactionEditor({ redaction, initialPageId }: RedactionEditorPro
       )}
       <CategoryBar editor={editor} isRecognized={isRecognized} />
       <EditorActions editor={editor} onOpenList={() => setIsListOpen(true)} />
-      {isListOpen && (
-        <BoxListSheet
-          editor={editor}
-          textBlocks={textBlocks}
-          onClose={() => setIsListOpen(false)}
-        />
-      )}
+      {isListOpen && <BoxListSheet editor={editor} onClose={() => setIsListOpen(false)} />}
       {applyTask.isPending && (
         <ProgressDialog
           title={messages.redact.applying}

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { navigateBack } from '@/hooks/navigateBack';
 import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { useStorageTask } from '@/hooks/useStorageTask';
 import { messages } from '@/i18n';
@@ -6,14 +6,14 @@ import { applyRedaction } from '@/services/redaction';
 import { showToast } from '@/store/toastStore';
 import type { Editor } from './useRedactionEditor';
 
-/** Applies the editor's changes and returns to Scan Detail. Leaving in any other way asks first. */
+/** Applies the editor's changes and closes the screen. Leaving in any other way asks first. */
 export function useApplyRedaction(scanId: string, { edits, scanDetections, canUndo }: Editor) {
   const { allowLeaving } = useDiscardGuard(canUndo, { message: messages.redact.discardMessage });
   const { mutate, isPending, progress, cancel } = useStorageTask(applyRedaction, {
     onSuccess(version) {
       showToast(version ? messages.redact.applied : messages.redact.appliedNothing);
       allowLeaving();
-      router.dismissTo({ pathname: '/scan/[id]', params: { id: scanId } });
+      navigateBack();
     },
   });
 

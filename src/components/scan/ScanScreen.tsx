@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { EmptyState, QueryView, Screen, ScreenHeader } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useScanRedaction } from '@/hooks/useScanRedaction';
@@ -15,19 +15,25 @@ interface ScanScreenProps {
 /** Loads a scan for its screen. A failed reload keeps `children` mounted, with any unsaved edits. */
 export function ScanScreen({ scanId, fallbackTitle, children }: ScanScreenProps) {
   const query = useScanRedaction(scanId);
+  const [wasLoaded, setWasLoaded] = useState(false);
+  if (query.data && !wasLoaded) setWasLoaded(true);
+
   if (query.data) return <Screen>{children(query.data)}</Screen>;
   return (
     <Screen>
       <ScreenHeader title={fallbackTitle} />
-      <QueryView query={query}>
-        {() => (
-          <EmptyState
-            icon="document-outline"
-            {...messages.scan.missing}
-            action={{ label: messages.common.close, onPress: navigateBack }}
-          />
-        )}
-      </QueryView>
+      {/* A scan that was just deleted is not reported as missing while its screen closes. */}
+      {!wasLoaded && (
+        <QueryView query={query}>
+          {() => (
+            <EmptyState
+              icon="document-outline"
+              {...messages.scan.missing}
+              action={{ label: messages.common.close, onPress: navigateBack }}
+            />
+          )}
+        </QueryView>
+      )}
     </Screen>
   );
 }

@@ -5,7 +5,7 @@ export interface DetectionCount {
   hiddenCount: number;
 }
 
-export interface CategoryCount extends DetectionCount {
+interface CategoryCount extends DetectionCount {
   category: DetectionCategory;
 }
 

@@ -1,4 +1,4 @@
-export interface History<State> {
+interface History<State> {
   past: readonly State[];
   present: State;
   future: readonly State[];

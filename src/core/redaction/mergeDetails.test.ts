@@ -58,3 +58,11 @@ it('hides a detail of which the user had dismissed only a fragment', () => {
 
   expect(merged).toMatchObject([{ box: BOX, hidden: true, dismissed: false }]);
 });
+
+it('grows the hidden box when a dismissed one matches too', () => {
+  const stored = [createDetection({ dismissed: true }), createDetection({ hidden: true })];
+
+  const [, hiddenDetection] = mergeDetails(stored, [createDetail(SHIFTED_BOX)], OPTIONS);
+
+  expect(getCoverage(SHIFTED_BOX, hiddenDetection.box)).toBeCloseTo(1, 9);
+});

@@ -39,7 +39,8 @@ export function mergeDetails(
     if (candidates.some((stored) => getCoverage(box, stored.box) >= FULL_COVERAGE)) continue;
 
     const found = { pageId: page.id, category, box, pageCorners: page.corners, matchedText };
-    const match = candidates.find((stored) => isSameDetail(box, stored.box));
+    const matches = candidates.filter((stored) => isSameDetail(box, stored.box));
+    const match = matches.find(({ index }) => merged[index].hidden) ?? matches.at(0);
     if (!match) {
       merged.push({ ...found, id: createId(), hidden: hideNewDetails, dismissed: false });
       continue;

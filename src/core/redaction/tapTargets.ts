@@ -9,7 +9,7 @@ import {
   type Point,
   type Size,
 } from '../geometry';
-import type { Detection, TextBlock, TextWord } from '../model';
+import type { Detection, TextBlock } from '../model';
 
 export interface PageTap {
   /** Normalised to the page. */
@@ -18,9 +18,10 @@ export interface PageTap {
   displaySize: Size;
 }
 
-export interface PrintedText extends TextWord, Pick<TextBlock, 'angle'> {}
+/** A word or a line. */
+export type PrintedText = Pick<TextBlock, 'text' | 'box' | 'angle'>;
 
-export type TapTarget = { detection: Detection } | { word: PrintedText };
+type TapTarget = { detection: Detection } | { word: PrintedText };
 
 const TAP_TOLERANCE_POINTS = 14;
 const DUPLICATE_COVERAGE = 0.7;

@@ -11,7 +11,7 @@ import type { RedactionPage, ScanRedaction } from './readScanRedaction';
 import { queueRedactionTask, renderOutdatedFiles, storeRenderedFiles } from './redactedFiles';
 import { listManualTexts } from './redactedText';
 
-export interface RedactionRequest {
+interface RedactionRequest {
   scanId: string;
   edits: RedactionEdits;
   /** The detections that the user had on screen. One that was stored since then gets hidden. */

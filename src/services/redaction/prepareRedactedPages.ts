@@ -12,7 +12,7 @@ import {
 import { listVisibleTextBlocks } from './redactedText';
 
 /** A page with nothing but its redacted pixels and its visible words. */
-export interface RedactedPage extends Pick<Page, 'id' | 'width' | 'height' | 'side'> {
+interface RedactedPage extends Pick<Page, 'id' | 'width' | 'height' | 'side'> {
   path: string;
   textBlocks: TextBlock[];
 }

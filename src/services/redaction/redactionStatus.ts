@@ -18,7 +18,7 @@ export interface RedactionSummary {
   unhiddenDetailCount: number;
 }
 
-export interface RedactionStatus extends RedactionSummary {
+interface RedactionStatus extends RedactionSummary {
   /** Every text that the redacted version hides, to be kept out of file names. */
   hiddenTexts: string[];
 }

@@ -6,6 +6,7 @@ import { commitRows, type AppStorage } from '../storage';
 import { isPageUnchanged } from './isPageUnchanged';
 import { loadDetailRules } from './loadDetailRules';
 import type { RedactionPage, ScanRedaction } from './readScanRedaction';
+import { runInSlices } from './runInSlices';
 import { storeDetails, type FoundDetails } from './storeDetails';
 
 interface PageUpdate {
@@ -35,10 +36,10 @@ async function crossCheckPages(
   reader: SqlReader,
   { scan, pages }: ScanRedaction,
 ): Promise<Detail[][]> {
-  const { detectDetails } = await loadDetailRules();
+  const { detectDetailsInSteps } = await loadDetailRules();
   const recognitions: PageRecognition[] = [];
   for (const page of pages) recognitions.push(await getPageRecognition(reader, page));
-  return detectDetails(recognitions, scan);
+  return runInSlices(detectDetailsInSteps(recognitions, scan));
 }
 
 export async function refreshDetections(

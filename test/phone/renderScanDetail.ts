@@ -11,10 +11,10 @@ export const LETTER_LINES = [
 ];
 
 /**
- * Renders `route` of a scan with one square page, which holds `LETTER_LINES`. A pending page stays
+ * Renders Scan Detail for a scan with one square page, which holds `LETTER_LINES`. A pending page stays
  * pending until `finishRecognition` is called.
  */
-export async function renderScanRoute(route, { ocrStatus = 'done', mode = 'document', seed } = {}) {
+export async function renderScanDetail({ ocrStatus = 'done', mode = 'document', seed } = {}) {
   const recognitionEngines = createStandInEngines({ textBlocks: LETTER_LINES });
   let finishRecognition;
   if (ocrStatus === 'pending') {
@@ -22,7 +22,7 @@ export async function renderScanRoute(route, { ocrStatus = 'done', mode = 'docum
     recognitionEngines.faceDetector.detect = () => faces;
   }
 
-  const storage = await renderApp(`/scan/${SCAN_ID}${route}`, {
+  const storage = await renderApp(`/scan/${SCAN_ID}`, {
     services: { recognitionEngines },
     async seed(emptyStorage) {
       const isDone = ocrStatus === 'done';
