@@ -9,7 +9,7 @@ import type { LayoutLine, PageLayout } from './pageLayout';
 
 /** In line heights. Word boxes can clip their first and last letters. */
 const PADDING_X = 0.4;
-const PADDING_Y = 0.22;
+const PADDING_Y = 0.18;
 /** In line heights. A position inside a word is only estimated. */
 const WORD_SPLIT_MARGIN = 0.25;
 
