@@ -51,10 +51,8 @@ function getFrameDistance(point: Point, direction: Point, sign: 1 | -1, frame: S
   );
 }
 
-function getGapCost(gap: number, frameDistance = Infinity): number {
-  if (gap < 0) return -gap * OVERLAP_COST;
-  const visibleGap = Math.min(gap, frameDistance);
-  return visibleGap * GAP_COST + (gap - visibleGap) * OFF_FRAME_COST;
+function getGapCost(gap: number): number {
+  return gap < 0 ? -gap * OVERLAP_COST : gap * GAP_COST;
 }
 
 function joinAlongSide(from: Fragment, to: Fragment, angle: number): Join | null {
@@ -75,13 +73,17 @@ function joinAlongSide(from: Fragment, to: Fragment, angle: number): Join | null
 function joinAtCorner(from: Fragment, to: Fragment, angle: number, frame: Size): Join | null {
   const corner = intersectLines(from, to);
   const exitGap = getPosition(from, corner) - from.length;
-  if (exitGap < -MAX_OVERLAP || exitGap > MAX_GAP) return null;
+  if (exitGap < -MAX_OVERLAP) return null;
   const entryGap = -getPosition(to, corner);
-  if (entryGap < -MAX_OVERLAP || entryGap > MAX_GAP) return null;
+  if (entryGap < -MAX_OVERLAP) return null;
+  const visibleExitGap = Math.min(exitGap, getFrameDistance(from.end, from.direction, 1, frame));
+  const visibleEntryGap = Math.min(entryGap, getFrameDistance(to.start, to.direction, -1, frame));
+  if (visibleExitGap > MAX_GAP || visibleEntryGap > MAX_GAP) return null;
   return {
     cost:
-      getGapCost(exitGap, getFrameDistance(from.end, from.direction, 1, frame)) +
-      getGapCost(entryGap, getFrameDistance(to.start, to.direction, -1, frame)) +
+      getGapCost(visibleExitGap) +
+      getGapCost(visibleEntryGap) +
+      (exitGap - visibleExitGap + entryGap - visibleEntryGap) * OFF_FRAME_COST +
       Math.abs(angle - 90) * SKEW_COST_PER_DEGREE,
     corners: [corner],
   };

@@ -6,18 +6,18 @@ import { fitCorners } from './fitCorners';
 import { selectFragments } from './fragments';
 import { linkFragments } from './links';
 import { hasPageShape, type Outline } from './outlines';
+import { findPileSheets } from './piles';
 import type { Cell } from './printCells';
 import { createSegment } from './segments';
 import { selectOutline } from './selectOutline';
-import { findTopSheet, isPile } from './topSheet';
 import { traceSegments } from './traceSegments';
 import type { RgbaImage } from './types';
 
 const ALL_QUARTER_TURNS: readonly QuarterTurns[] = [0, 1, 2, 3];
 
 export interface LocatedPage {
-  /** In pixels, clockwise from the top left. */
-  corners: Quad;
+  /** In pixels, clockwise from the top left: the page, then its sheets if it may be a pile. */
+  quads: Quad[];
   outline: Outline;
 }
 
@@ -45,9 +45,8 @@ export function locatePage(
   const outline = selectOutline(cycles, cells, image);
   if (!outline) return null;
 
-  const sheetCorners = isPile(outline)
-    ? findTopSheet(image, outline)
-    : includePrintedBulges(image, fitCorners(outline), outline);
+  const sheetCorners = includePrintedBulges(image, fitCorners(outline), outline);
   const corners = includeColorBands(image, sheetCorners, fragments);
-  return hasPageShape(corners, image) ? { corners: orderFromTopLeft(corners), outline } : null;
+  const quads = [corners, ...findPileSheets(outline)].filter((quad) => hasPageShape(quad, image));
+  return quads.length > 0 ? { quads: quads.map(orderFromTopLeft), outline } : null;
 }

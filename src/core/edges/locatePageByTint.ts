@@ -60,8 +60,8 @@ export function locatePageByTint(image: RgbaImage, cells: readonly Cell[]): Loca
   }));
   const page = locatePage(center, centerCells, extractTint(center));
   if (!page) return null;
-  const corners = mapQuad(page.corners, ([x, y]) => [region.x + x, region.y + y]);
+  const quads = page.quads.map((quad) => mapQuad(quad, ([x, y]) => [region.x + x, region.y + y]));
   // An outline that reaches the region's border may be a part of something larger.
   const interior = padBox(region, -1);
-  return corners.every((corner) => containsPoint(interior, corner)) ? { ...page, corners } : null;
+  return quads[0].every((corner) => containsPoint(interior, corner)) ? { ...page, quads } : null;
 }

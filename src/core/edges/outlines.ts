@@ -9,6 +9,7 @@ const MIN_AREA = 0.03;
 const MAX_OVERHANG = 0.25;
 /** Perspective does not make one side less than half as long as the opposite one. */
 const MIN_OPPOSITE_SIDE_RATIO = 0.5;
+const MIN_COMPLETE_FRACTION = 0.75;
 
 export interface OutlineSide extends Segment {
   /** In clockwise order. Empty when the border of the frame stands in for this side. */
@@ -72,4 +73,8 @@ export function hasPageShape(corners: Quad, { width, height }: Size): boolean {
 /** The traced fraction of the outline's perimeter. */
 export function getTracedFraction({ tracedLength, perimeter }: Outline): number {
   return tracedLength / perimeter;
+}
+
+export function isCompleteOutline(outline: Outline): boolean {
+  return getTracedFraction(outline) >= MIN_COMPLETE_FRACTION;
 }

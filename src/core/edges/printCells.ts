@@ -1,14 +1,14 @@
 import type { Point, Quad } from '../geometry';
 import { clamp } from '../math';
-import { getLuma } from './pixels';
+import { BYTES_PER_PIXEL } from './pixels';
 import { getInsideDistance, getQuadSides } from './segments';
 import type { RgbaImage } from './types';
 
 const CELL_SIZE = 8;
 const CELL_RADIUS = CELL_SIZE * Math.SQRT1_2;
-/** The gradient of print in its weakest direction: a fraction of the ground, plus noise in gray levels. */
-const MIN_RELATIVE_GRADIENT = 0.025;
-const GRADIENT_NOISE = 1;
+/** The gradient of print in its weakest direction: in gray levels, and relative to its ground. */
+const MIN_PRINT_GRADIENT = 4;
+const MIN_RELATIVE_GRADIENT = 0.03;
 
 const MIN_PRINT_CELL_COUNT = 5;
 const MIN_PRINT_DENSITY = 0.25;
@@ -28,17 +28,19 @@ export interface Cell {
 export function measureCell({ width, height, data }: RgbaImage, center: Point): Cell {
   const left = clamp(Math.round(center[0] - CELL_SIZE / 2), 0, width - CELL_SIZE);
   const top = clamp(Math.round(center[1] - CELL_SIZE / 2), 0, height - CELL_SIZE);
+  const rowStride = width * BYTES_PER_PIXEL;
   let groundLuma = 0;
   let xx = 0;
   let yy = 0;
   let xy = 0;
   for (let y = top; y < top + CELL_SIZE; y += 2) {
     for (let x = left; x < left + CELL_SIZE; x += 2) {
-      const index = y * width + x;
-      const topLeft = getLuma(data, index);
-      const topRight = getLuma(data, index + 1);
-      const bottomLeft = getLuma(data, index + width);
-      const bottomRight = getLuma(data, index + width + 1);
+      // Green stands in for luma, which takes three times the reads.
+      const offset = (y * width + x) * BYTES_PER_PIXEL + 1;
+      const topLeft = data[offset];
+      const topRight = data[offset + BYTES_PER_PIXEL];
+      const bottomLeft = data[offset + rowStride];
+      const bottomRight = data[offset + rowStride + BYTES_PER_PIXEL];
       const dx = (topRight + bottomRight - topLeft - bottomLeft) / 2;
       const dy = (bottomLeft + bottomRight - topLeft - topRight) / 2;
       xx += dx * dx;
@@ -48,7 +50,8 @@ export function measureCell({ width, height, data }: RgbaImage, center: Point): 
     }
   }
   const smallerEigenvalue = ((xx + yy) / 2 - Math.hypot((xx - yy) / 2, xy)) / (CELL_SIZE / 2) ** 2;
-  const hasPrint = smallerEigenvalue > (MIN_RELATIVE_GRADIENT * groundLuma + GRADIENT_NOISE) ** 2;
+  const hasPrint =
+    smallerEigenvalue > Math.max(MIN_PRINT_GRADIENT, MIN_RELATIVE_GRADIENT * groundLuma) ** 2;
   return { center, groundLuma, hasPrint };
 }
 

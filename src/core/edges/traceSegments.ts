@@ -5,7 +5,7 @@ import { createSegment, fitSegment, getOffset, type Segment } from './segments';
 import type { RgbaImage } from './types';
 
 /** Bounds the time spent on a cluttered frame. */
-const MAX_CHAIN_COUNT = 250;
+const MAX_CHAIN_COUNT = 280;
 /** Pixels between the points of a chain, and the longest jump over a break in its edge. */
 const POINT_SPACING = 2;
 const MAX_JUMP = 4;
@@ -18,7 +18,7 @@ const MIN_ALIGNMENT = 0.92;
 const AVERAGING_WINDOW = 4;
 const MIN_POINT_COUNT = 4;
 /** A chain is split where it leaves its chord by more pixels than this. */
-const MAX_DEVIATION = 1.1;
+const MAX_DEVIATION = 0.95;
 
 interface EdgePoint {
   index: number;
