@@ -33,7 +33,7 @@ describe('search', () => {
     expect(await searchTitles(query)).toEqual(['Match']);
   });
 
-  it.each(['%', '_', "'", '"', '.*', '[a-z]', '\\', '$&', '../', '<script>', '😀'])(
+  it.each(['%', '_', "'", '"', '.*', '*', '?', '[a-z]', '\\', '$&', '../', '<script>', '😀'])(
     'takes %s literally',
     async (query) => {
       await seedIndexedScan(storage, { title: `a${query}b` });

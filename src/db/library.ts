@@ -29,18 +29,27 @@ export interface ScanSummary extends Omit<Scan, 'tags' | 'updatedAt'> {
   searchableTexts: string[];
 }
 
-/** The FROM, WHERE and ORDER BY clauses. `instr` takes each term literally, unlike LIKE. */
-function buildFilterClauses({ terms = [], mode, folderId, order = 'newest' }: ScanFilter) {
+/** GLOB skips ahead to a term's first character, which makes it faster than `instr` or LIKE. */
+function escapeGlob(term: string): string {
+  return term.replace(/[*?[]/g, (sign) => `[${sign}]`);
+}
+
+function buildIdQuery({ terms = [], mode, folderId, order = 'newest' }: ScanFilter) {
   const conditions: [sql: string, param: SqlValue][] = [];
   if (mode) conditions.push(['mode = ?', mode]);
   if (folderId) conditions.push(['folderId = ?', folderId]);
-  for (const term of terms) conditions.push(['instr(foldedText, ?)', term]);
+  for (const term of terms) conditions.push(['foldedText GLOB ?', `*${escapeGlob(term)}*`]);
   return {
-    sql: `FROM scans LEFT JOIN search_index ON search_index.scanId = scans.id
+    sql: `SELECT id FROM scans LEFT JOIN search_index ON scanId = id
       WHERE ${conditions.map(([sql]) => sql).join(' AND ') || 'TRUE'}
       ORDER BY ${ORDER_CLAUSES[order]}`,
     params: conditions.map(([, param]) => param),
   };
+}
+
+export async function listScanIds(reader: SqlReader, filter: ScanFilter): Promise<string[]> {
+  const { sql, params } = buildIdQuery(filter);
+  return (await reader.getAll<{ id: string }>(sql, params)).map((row) => row.id);
 }
 
 export async function listScanSummaries(
@@ -48,19 +57,20 @@ export async function listScanSummaries(
   filter: ScanFilter,
   { limit, offset = 0 }: { limit: number; offset?: number },
 ): Promise<ScanSummary[]> {
-  const { sql, params } = buildFilterClauses(filter);
+  const { sql, params } = buildIdQuery(filter);
+  // Limiting the ids first keeps SQLite from computing the columns of every match before it sorts.
   const rows = await reader.getAll<Omit<ScanSummary, 'searchableTexts'> & { texts: string }>(
-    `SELECT id, mode, title, folderId, createdAt, pageCount,
-       ${THUMBNAIL_PATH_SQL} AS thumbnailPath,
+    `SELECT id, mode, title, folderId, createdAt, pageCount, ${THUMBNAIL_PATH_SQL} AS thumbnailPath,
        ${filter.terms?.length ? SEARCHABLE_TEXTS_SQL : "'[]'"} AS texts
-     ${sql} LIMIT ? OFFSET ?`,
+     FROM scans LEFT JOIN search_index ON search_index.scanId = id
+     WHERE id IN (${sql} LIMIT ? OFFSET ?)
+     ORDER BY ${ORDER_CLAUSES[filter.order ?? 'newest']}`,
     [...params, limit, offset],
   );
   return rows.map(({ texts, ...row }) => ({ ...row, searchableTexts: JSON.parse(texts) }));
 }
 
-export async function listScanIds(reader: SqlReader, filter: ScanFilter): Promise<string[]> {
-  const { sql, params } = buildFilterClauses(filter);
-  const rows = await reader.getAll<{ id: string }>(`SELECT id ${sql}`, params);
-  return rows.map((row) => row.id);
+/** Reads the whole index into SQLite's page cache, by searching for a term that no scan contains. */
+export async function warmUpSearch(reader: SqlReader): Promise<void> {
+  await listScanIds(reader, { terms: ['\n'] });
 }

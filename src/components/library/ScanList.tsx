@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ErrorState, LoadingState, ScrollContent } from '@/components/ui';
@@ -19,6 +19,8 @@ interface ScanListProps {
 }
 
 const ITEM_PADDING = 5;
+// How far beyond the screen rows are rendered; each new search renders all of them again.
+const DRAW_DISTANCE = 150;
 const MIN_TILE_WIDTH = 155;
 
 function useGridColumnCount(): number {
@@ -39,12 +41,23 @@ export function ScanList({ filter, selection, renderEmptyState }: ScanListProps)
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter.terms, filter.mode, filter.order]);
 
+  const ScanItem = isGrid ? ScanTile : ScanRow;
+  const terms = data?.filter.terms;
+  // A new function would render every row again while the next query is still running.
+  const renderItem = useCallback(
+    ({ item }: { item: ScanSummary }) => (
+      <View style={styles.item}>
+        <ScanItem scan={item} terms={terms} selection={selection} onShowActions={setActionsScan} />
+      </View>
+    ),
+    [ScanItem, terms, selection],
+  );
+
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <LoadingState />;
   if (data.scans.length === 0)
     return <ScrollContent>{renderEmptyState(data.filter)}</ScrollContent>;
 
-  const ScanItem = isGrid ? ScanTile : ScanRow;
   const columnCount = isGrid ? gridColumnCount : 1;
   return (
     <View style={styles.container}>
@@ -54,16 +67,8 @@ export function ScanList({ filter, selection, renderEmptyState }: ScanListProps)
         data={data.scans}
         numColumns={columnCount}
         keyExtractor={(scan) => scan.id}
-        renderItem={({ item }) => (
-          <View style={styles.item}>
-            <ScanItem
-              scan={item}
-              terms={data.filter.terms}
-              selection={selection}
-              onShowActions={setActionsScan}
-            />
-          </View>
-        )}
+        renderItem={renderItem}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={() => hasNextPage && fetchNextPage({ cancelRefetch: false })}
         onEndReachedThreshold={2}
         maintainVisibleContentPosition={{ disabled: true }}

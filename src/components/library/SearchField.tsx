@@ -4,6 +4,8 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { Icon, IconButton } from '@/components/ui';
 import { parseSearchTerms } from '@/core/search';
+import { warmUpSearch } from '@/db/library';
+import { useStorageMutation } from '@/hooks/useStorageMutation';
 import { messages } from '@/i18n';
 import { fontFamilies, radii, TOUCH_TARGET, usePalette } from '@/theme';
 
@@ -20,6 +22,7 @@ export function SearchField({ onSearch }: SearchFieldProps) {
   const inputRef = useRef<TextInput>(null);
   const [query, setQuery] = useState('');
   const { focus } = useLocalSearchParams<{ focus?: string }>();
+  const warmUp = useStorageMutation(({ database }) => warmUpSearch(database));
   const scheduleSearch = useMemo(
     () => debounce((text: string) => onSearch(parseSearchTerms(text)), SEARCH_DEBOUNCE_MS),
     [onSearch],
@@ -49,6 +52,7 @@ export function SearchField({ onSearch }: SearchFieldProps) {
         placeholder={messages.library.searchPlaceholder}
         placeholderTextColor={palette.secondaryText}
         value={query}
+        onFocus={() => warmUp.mutate()}
         onChangeText={handleChange}
         onSubmitEditing={scheduleSearch.flush}
         returnKeyType="search"

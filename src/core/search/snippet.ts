@@ -1,3 +1,5 @@
+import { getSum } from '../math';
+import { findBest } from '../scoring';
 import { removeOverlaps, type TextSpan } from '../text/spans';
 import { foldSearchText, removeCjkGaps } from './searchText';
 
@@ -44,24 +46,18 @@ export function splitAtMatches(text: string, terms: readonly string[]): TextSegm
   return segments.filter((segment) => segment.text !== '');
 }
 
-function findBestLine(texts: readonly string[], terms: readonly string[]): string | null {
+function findBestLine(texts: readonly string[], terms: readonly string[]): string | undefined {
   const text = texts.map(removeCjkGaps).join('\n');
-  let bestIndex = -1;
-  let bestTermCount = 0;
-  for (const [index, foldedLine] of foldSearchText(text).split('\n').entries()) {
-    const termCount = terms.filter((term) => foldedLine.includes(term)).length;
-    if (termCount > bestTermCount) {
-      bestIndex = index;
-      bestTermCount = termCount;
-    }
-  }
-  return bestIndex < 0 ? null : text.split('\n')[bestIndex];
+  const foldedLines = foldSearchText(text).split('\n');
+  return findBest(text.split('\n'), (_, index) =>
+    getSum(terms.map((term) => (foldedLines[index].includes(term) ? term.length : 0))),
+  );
 }
 
-/** An excerpt of the line that contains the most terms, starting shortly before its first match. */
+/** An excerpt of the line that matches the most of the query, starting shortly before its first match. */
 export function findSnippet(texts: readonly string[], terms: readonly string[]): string | null {
   const line = findBestLine(texts, terms);
-  if (line === null) return null;
+  if (line === undefined) return null;
   const matchStart = findTermSpans(line, terms)[0]?.start ?? 0;
   const prefix = Array.from(line.slice(0, matchStart));
   const rest = Array.from(line.slice(matchStart)).slice(0, SNIPPET_LENGTH).join('');
