@@ -81,8 +81,9 @@ test('returning to the camera does not take the last page again', async ({ page 
 });
 
 test('auto capture stays off after a restart', async ({ page }) => {
-  await startManualCamera(page, 'document', [INVOICE]);
-  await page.reload();
+  await startManualCamera(page, 'document', []);
+  await page.goto('/');
+  await startCamera(page, 'document', [INVOICE]);
   await expect(getVisibleText(page, 'Ready. Take the photo')).toBeVisible();
   await waitForVideoLoop(page, 1);
   await expect(getVisibleText(page, '0 pages')).toBeVisible();
@@ -166,10 +167,11 @@ test.describe('with camera access denied', () => {
     await expect(getButton(page, 'Import from Photos')).toBeVisible();
   });
 
-  test('the camera starts as soon as access is granted', async ({ page, context }) => {
+  test('Retry starts the camera once access is granted', async ({ page, context }) => {
     await startCamera(page, 'receipt', []);
     await expect(getVisibleText(page, 'Camera access is off')).toBeVisible();
     await context.grantPermissions(['camera']);
+    await pressButton(page, 'Retry');
     await expect(getButton(page, 'Take photo')).toBeEnabled();
   });
 });

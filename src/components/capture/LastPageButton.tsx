@@ -17,7 +17,11 @@ export function LastPageButton({ flow, disabled }: LastPageButtonProps) {
   const isProcessing = usePhotoQueue(flow.draft.id).controller !== null;
   const lastPage = flow.draft.pages.at(-1);
   return (
-    <Touchable aria-label={messages.capture.reviewPages} disabled={disabled} onPress={flow.finish}>
+    <Touchable
+      aria-label={messages.capture.reviewPages(flow.pageCount)}
+      disabled={disabled}
+      onPress={flow.finish}
+    >
       <View style={[styles.frame, { borderColor: palette.onViewer }]}>
         {isProcessing && <ActivityIndicator size={18} color={palette.onViewer} aria-hidden />}
         {!isProcessing && lastPage && (

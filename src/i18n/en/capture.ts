@@ -1,4 +1,5 @@
 import type { TrackingStatus } from '@/core/capture';
+import { common } from './common';
 
 export const capture = {
   unnamedPhoto: 'Photo',
@@ -7,7 +8,7 @@ export const capture = {
   auto: 'Auto',
   autoCapture: 'Auto capture',
   importPhotos: 'Import from Photos',
-  reviewPages: 'Review pages',
+  reviewPages: (count: number) => `Review ${common.pageCount(count)}`,
   hints: {
     searching: 'Looking for the edges',
     outOfFrame: 'Move back to fit every corner',
