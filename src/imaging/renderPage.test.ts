@@ -102,6 +102,17 @@ describe('shadow removal on a letter', () => {
   });
 });
 
+describe('shadow removal on a flatbed scan', () => {
+  it('leaves a faint fill as it is', async () => {
+    const fill = { ...FEATURES.logo, color: '#F6F6F6' };
+    const uri = createUri(await drawFlatPhoto({ ...LETTER, rectangles: [fill] }));
+
+    const { image } = await renderPage(uri, DEFAULT_ADJUSTMENTS, 'document');
+
+    expect((await createBoxReader(image.bytes, LETTER))(fill)).toEqual([246, 246, 246]);
+  });
+});
+
 describe('shadow removal on a pale band', () => {
   it('keeps the band behind white print', async () => {
     const band = { x: 0, y: 0, w: 1240, h: 120, color: '#B4B4B4' };

@@ -12,6 +12,8 @@ import type { Illumination, Levels } from '../types';
 import type { CellGrid } from './cellGrid';
 import { estimateFalloff, NO_FALLOFF } from './falloff';
 
+const MIN_WHITE_LUMA = 250;
+const MIN_UNSHADED_LUMA = 235;
 const PAPER_WHITE_POINT = 0.96;
 const DARKEST_INK_PERCENTILE = 0.005;
 /** Cells this close to the border may show the desk instead of ink. */
@@ -51,9 +53,18 @@ function rescaleLevels(
   return { blackPoint: rescale(blackPoint), whitePoint: rescale(whitePoint) };
 }
 
+function isEvenlyWhite(background: Plane): boolean {
+  return (
+    getPercentile(background, 0.5) >= MIN_WHITE_LUMA &&
+    getPercentile(background, SHADED_PERCENTILE) >= MIN_UNSHADED_LUMA
+  );
+}
+
 /** Makes the paper white in each channel, which also removes the lamp's cast. */
 export function createPaperCorrection(background: Plane[], { minLuma }: CellGrid): Illumination {
   const luma = mergeToLuma(background);
+  // Stretching a flatbed scan or a screenshot only thins faint print, which harms recognition.
+  if (isEvenlyWhite(luma)) return { ...UNIFORM_ILLUMINATION, threshold: PAPER_THRESHOLD };
   const reflectance = mapPlane(minLuma, (value, cell) =>
     Math.min(255, (255 * value) / luma.values[cell]),
   );
