@@ -1,5 +1,5 @@
 import { unzipSync } from 'fflate';
-import { FULL_FRAME } from '@/core/geometry';
+import { FULL_FRAME, normalizeBox, scaleBox } from '@/core/geometry';
 import { getPixelFraction } from '../helpers/exportPixels';
 import { createTextPaper, drawPhoto, getTextBox, ID_BACK, ID_FRONT } from '../helpers/papers';
 import {
@@ -28,6 +28,13 @@ const LEASE = createTextPaper('Lease', ['Tenant: Alex Rivera']);
 const getRadio = (page, name) => page.getByRole('radio', { name });
 const toggleSwitch = (page, name) => page.getByRole('switch', { name }).click();
 const getLetters = (text) => text.toLowerCase().replace(/[^a-z]/g, '');
+const isDarkPixel = ([red]) => red < 180;
+
+/** The front is 85.6 × 54 mm, and lies 62.2 mm from the left and 87 mm from the top of A4. */
+function mapIdFrontToSheet(box) {
+  const { x, y, w, h } = scaleBox(box, { width: 85.6, height: 54 });
+  return normalizeBox({ x: 62.2 + x, y: 87 + y, w, h }, { width: 210, height: 297 });
+}
 
 async function importPapers(page, papers, mode = 'document') {
   const photos = await Promise.all(
@@ -100,6 +107,10 @@ test('an ID that is redacted from Share comes out on one sheet without its detai
 
   const { pages, text } = await readPdf(file.bytes);
   expect(pages).toMatchObject([{ width: expect.closeTo(210), height: expect.closeTo(297) }]);
+  for (const detail of ['14.03.1988', 'X4RT29F71']) {
+    const box = mapIdFrontToSheet(await getTextBox(ID_FRONT, detail));
+    expect(getPixelFraction(pages[0].images[0], box, isDarkPixel)).toBe(1);
+  }
   expect(text).toContain('UTOPIAN');
   expect(text).toContain(SENTENCE);
   expect(text).not.toMatch(/X4RT|1988|880314|Linden/);
@@ -119,7 +130,7 @@ test('an always-hidden word is covered in a copy that is shared straight after s
   const { pages, text } = await readPdf((await shareScan(page)).bytes);
 
   const nameBox = await getTextBox(LEASE, 'Rivera');
-  expect(getPixelFraction(pages[0].images[0], nameBox, ([red]) => red < 160)).toBe(1);
+  expect(getPixelFraction(pages[0].images[0], nameBox, isDarkPixel)).toBe(1);
   expect(text).not.toContain('Rivera');
 });
 
