@@ -1,7 +1,7 @@
 import { build } from 'esbuild';
-import { ENGINES_DIRECTORY, PROJECT_ROOT } from './paths';
+import { PROJECT_ROOT } from './paths';
 
-export async function prepareExportAssets(outputDirectory = ENGINES_DIRECTORY): Promise<void> {
+export async function prepareExportAssets(outputDirectory: string): Promise<void> {
   await build({
     absWorkingDir: PROJECT_ROOT,
     entryPoints: ['src/platform/sheetWorker/sheet.worker.ts'],

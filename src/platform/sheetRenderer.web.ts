@@ -1,7 +1,7 @@
 import { createWorkerPool } from '@modules/recognition/src/web/workerPool';
 import type { SheetRenderer } from './sheetRenderer.types';
 
-export const SHEET_CONCURRENCY = 2;
+export const SHEET_CONCURRENCY = Math.min(3, navigator.hardwareConcurrency);
 
 // CanvasKit takes 90 ms to blend a megapixel on the main thread, and cannot use system fonts.
 const workerPool = createWorkerPool<SheetRenderer>('sheet', SHEET_CONCURRENCY);

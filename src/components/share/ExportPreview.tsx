@@ -2,6 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, LoadingState, Notice } from '@/components/ui';
 import { UserFacingError } from '@/core/errors';
 import { useExportPreview } from '@/hooks/useExportPreview';
@@ -36,6 +37,7 @@ export function ExportPreview({
   onEnlargedChange,
 }: ExportPreviewProps) {
   const [sheetIndex, setSheetIndex] = useState(0);
+  const paddingBottom = useSafeAreaInsets().bottom;
   const isFocused = useIsFocused();
   // Encryption is slow on phones, and changes neither the image nor, noticeably, the size.
   const values = useWatch({ compute: (all: ShareFormValues) => ({ ...all, password: '' }) });
@@ -55,7 +57,7 @@ export function ExportPreview({
   }, [isEnlarged, onEnlargedChange]);
 
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, isEnlarged && { paddingBottom }]}>
       {error && (
         <View style={styles.error}>
           <Notice

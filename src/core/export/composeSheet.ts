@@ -52,7 +52,7 @@ const MARK_BACKGROUND_COLOR = '#3E51FB';
 const MARK_TEXT_COLOR = '#FFFFFF';
 const MARK_FONT = { maxPoints: 8, shortSideFraction: 1 / 38 };
 const MARK_HEIGHT_EM = 1.7;
-/** Clears the unprintable edge of a full sheet, and the machine-readable lines of a card. */
+/** Of the short side. On a full sheet it clears the edge that printers cannot reach. */
 const MARK_MARGIN_FRACTION = 0.02;
 
 const RIGHT_TO_LEFT_START_PATTERN = /^\P{L}*[\u0590-\u08ff]/u;

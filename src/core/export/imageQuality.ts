@@ -25,6 +25,7 @@ export const LIMITED_QUALITIES: ImageQuality[] = [
   { maxPixelCount: 1_700_000, jpegQualities: [48] },
   { maxPixelCount: 1_300_000, jpegQualities: [42] },
   { maxPixelCount: 1_000_000, jpegQualities: [36] },
+  { maxPixelCount: 850_000, jpegQualities: [34] },
   { maxPixelCount: 700_000, jpegQualities: [32] },
 ];
 

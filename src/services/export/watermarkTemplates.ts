@@ -24,7 +24,7 @@ export const DEFAULT_TEMPLATE: WatermarkTemplate = {
   id: 'default',
   ...messages.watermarks.defaultTemplate,
   lastPurpose: '',
-  opacity: 0.3,
+  opacity: 0.35,
 };
 
 const { errors } = messages.watermarks;
@@ -36,7 +36,6 @@ export const templateSchema = z.object({
     .refine((pattern) => !hasUnknownPlaceholder(pattern), errors.unknownPlaceholder),
   opacity: z.number().min(MIN_OPACITY).max(MAX_OPACITY),
 });
-export type TemplateValues = z.infer<typeof templateSchema>;
 
 /** The default template comes first. */
 export async function listWatermarkTemplates({
