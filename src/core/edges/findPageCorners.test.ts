@@ -210,6 +210,17 @@ describe('an image that is already cropped', () => {
     expect(findCorners([PAPER, ...content])).toBeNull();
   });
 
+  it('stays whole when it is a dark screenshot with a light panel', () => {
+    const panel = projectLayers(createCorners(600, 500, 0), [PAPER, BODY_TEXT]);
+    const heading = createPrint('#fff', 0.06, 0.09);
+    expect(findCorners([createBackground('#111'), heading, panel])).toBeNull();
+  });
+
+  it('stays whole when it has a thin border', () => {
+    const page = projectLayers(createCorners(742, 998, 0), [PAPER, BODY_TEXT]);
+    expect(findCorners([DESK, page])).toBeNull();
+  });
+
   it('stays whole when it was scanned askew', () => {
     const content = projectLayers(createCorners(768, 1024, 3), [...surroundingText, ...portrait]);
     expect(findCorners([PAPER, content])).toBeNull();

@@ -7,12 +7,13 @@ const MIN_TRACED_FRACTION = 0.5;
 const MIN_STEP_FRACTION = 0.45;
 const MIN_LIGHT_FRACTION = 0.75;
 
-/** Fractions of the frame. A crop above the last one would only trim a cropped image's border. */
+/** Fractions of the frame. A crop above the last two would only trim a cropped image's border. */
 const MIN_ROTATED_AREA = 0.17;
-const MAX_CLUTTERED_FAINT_AREA = 0.5;
+const MAX_SURROUNDED_AREA = 0.5;
 const MAX_INSET_AREA = 0.65;
 const MAX_FAINT_AREA = 0.75;
-const MAX_CLEAR_AREA = 0.95;
+const MAX_SCAN_AREA = 0.9;
+const MAX_PHOTO_AREA = 0.95;
 
 /** Degrees. Digital artwork is exactly level, a flatbed scan nearly so, and a photo is not. */
 const MAX_ARTWORK_TILT = 0.3;
@@ -31,6 +32,10 @@ const MAX_OUTSIDE_PRINT_RATIO = 4;
 
 function hasBlankSurroundings({ surroundings }: CropFeatures): boolean {
   return surroundings.detailCount <= MAX_STRAY_CELL_COUNT;
+}
+
+function hasTexturedSurroundings({ surroundings }: CropFeatures): boolean {
+  return surroundings.detailCount >= MIN_TEXTURE_FRACTION * surroundings.cellCount;
 }
 
 /** True when the print outside the crop is sparse enough to be objects on a desk. */
@@ -54,7 +59,7 @@ function isSafeFaintCrop(crop: CropFeatures): boolean {
   if (hasBlankSurroundings(crop)) return true;
   return (
     crop.tilt > MAX_SCAN_TILT &&
-    crop.area <= MAX_CLUTTERED_FAINT_AREA &&
+    crop.area <= MAX_SURROUNDED_AREA &&
     crop.stepFraction >= MIN_STEP_FRACTION &&
     discardsOnlyClutter(crop, MAX_CLUTTER_FRACTION)
   );
@@ -62,16 +67,16 @@ function isSafeFaintCrop(crop: CropFeatures): boolean {
 
 function isSafeClearCrop(crop: CropFeatures): boolean {
   const { area, tilt, isClosed, surroundings } = crop;
-  if (area > MAX_CLEAR_AREA) return false;
+  if (area > (tilt > MAX_SCAN_TILT ? MAX_PHOTO_AREA : MAX_SCAN_AREA)) return false;
   if (hasBlankSurroundings(crop)) return true;
   if (surroundings.hasAdjoiningPrint && !surroundings.isDark) return false;
   if (isClosed && tilt >= MIN_ROTATED_TILT && area >= MIN_ROTATED_AREA) return true;
 
   const isInset = isClosed && area <= MAX_INSET_AREA;
-  // A level panel that spans the image is the body of a card, beside its header.
-  if (tilt <= MAX_ARTWORK_TILT && !isInset) return false;
-  if (isInset && surroundings.detailCount >= MIN_TEXTURE_FRACTION * surroundings.cellCount)
-    return true;
+  // An exactly level panel beside print, or across the image, is part of a screenshot or a card.
+  const mayBePanel = !isInset || surroundings.printCount > MAX_STRAY_CELL_COUNT;
+  if (tilt <= MAX_ARTWORK_TILT && mayBePanel) return false;
+  if (isClosed && area <= MAX_SURROUNDED_AREA && hasTexturedSurroundings(crop)) return true;
 
   const isLight = crop.lightFraction >= MIN_LIGHT_FRACTION;
   if (isLight && tilt >= MIN_PHOTO_TILT)

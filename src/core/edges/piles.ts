@@ -7,7 +7,6 @@ import {
   getMidpoint,
   getPointAt,
   getPosition,
-  getQuadSides,
   getTurnAngle,
   intersectSides,
   type Segment,

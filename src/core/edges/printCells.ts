@@ -55,10 +55,13 @@ export function measureCell({ width, height, data }: RgbaImage, center: Point): 
   return { center, groundLuma, hasPrint };
 }
 
+/** Measures a grid of cells that reaches all four borders of `image`. */
 export function measureCellGrid(image: RgbaImage): Cell[] {
   const cells: Cell[] = [];
-  for (let y = CELL_SIZE / 2; y <= image.height - CELL_SIZE / 2; y += CELL_SIZE) {
-    for (let x = CELL_SIZE / 2; x <= image.width - CELL_SIZE / 2; x += CELL_SIZE) {
+  for (let top = 0; top < image.height; top += CELL_SIZE) {
+    const y = Math.min(top, image.height - CELL_SIZE) + CELL_SIZE / 2;
+    for (let left = 0; left < image.width; left += CELL_SIZE) {
+      const x = Math.min(left, image.width - CELL_SIZE) + CELL_SIZE / 2;
       cells.push(measureCell(image, [x, y]));
     }
   }

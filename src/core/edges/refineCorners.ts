@@ -1,4 +1,4 @@
-import { getDistance, mapQuad, type Point, type Quad } from '../geometry';
+import { getDistance, isConvexQuad, mapQuad, type Point, type Quad } from '../geometry';
 import { getSum } from '../math';
 import { getColorStep } from './pixels';
 import {
@@ -23,6 +23,7 @@ const INLIER_TOLERANCE = 1.5;
 const MAX_CORNER_SHIFT = 20;
 /** Gray levels. */
 const MIN_EDGE_STEP = 4;
+/** Columns sampled next to each corner, and how many of them must agree on a line. */
 const COLUMN_COUNT = 14;
 const MIN_INLIER_COUNT = 8;
 /** The part of a side next to a corner: past a card's rounding, and short of a letter's fold. */
@@ -104,8 +105,9 @@ export function refineCorners(
 ): Quad {
   const stripPixelSize = detectionPixelSize / MAGNIFICATION;
   const sides = getQuadSides(corners).map((side) => refineSide(source, side, stripPixelSize));
-  return mapQuad(corners, (corner, index) => {
+  const refinedCorners = mapQuad(corners, (corner, index) => {
     const refined = intersectLines(sides[(index + 3) % 4].endLine, sides[index].startLine);
     return getDistance(corner, refined) <= MAX_CORNER_SHIFT * stripPixelSize ? refined : corner;
   });
+  return isConvexQuad(refinedCorners) ? refinedCorners : corners;
 }

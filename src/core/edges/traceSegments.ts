@@ -1,6 +1,6 @@
 import type { Point } from '../geometry';
 import { findAnchors } from './anchors';
-import { getColorStep, getEdgeTangent } from './pixels';
+import { getColorStep, getEdgeTangent, getPixelIndex } from './pixels';
 import { createSegment, fitSegment, getOffset, type Segment } from './segments';
 import type { RgbaImage } from './types';
 
@@ -61,6 +61,7 @@ function locateEdge(
   return { index, step, point: isHorizontal ? [x + 0.5, peak] : [peak, y + 0.5] };
 }
 
+/** Follows an edge from `origin` in one direction, and marks its pixels in `claimed`. */
 function followEdge(
   image: RgbaImage,
   claimed: Uint8Array,
@@ -77,13 +78,8 @@ function followEdge(
     const y = Math.floor(point[1] + directionY * scale);
     jump += POINT_SPACING;
     const next = locateEdge(image, x, y, isHorizontal);
-    if (
-      !next ||
-      claimed[next.index] ||
-      next.step < MIN_CHAIN_STEP ||
-      next.step < meanStep * MIN_STEP_RATIO
-    )
-      continue;
+    if (!next || claimed[next.index]) continue;
+    if (next.step < Math.max(MIN_CHAIN_STEP, meanStep * MIN_STEP_RATIO)) continue;
     const tangent = getEdgeTangent(image, next.index);
     const alignment = tangent[0] * directionX + tangent[1] * directionY;
     // Polarity is ignored: a page's edge passes over both lighter and darker ground.
@@ -91,8 +87,8 @@ function followEdge(
 
     chain.push(next);
     claimed[next.index] = 1;
-    claimed[((point[1] + next.point[1]) >> 1) * image.width + ((point[0] + next.point[0]) >> 1)] =
-      1;
+    const midpoint: Point = [(point[0] + next.point[0]) / 2, (point[1] + next.point[1]) / 2];
+    claimed[getPixelIndex(image, midpoint)] = 1;
     const weight = 1 / Math.min(chain.length, AVERAGING_WINDOW);
     meanStep += (next.step - meanStep) * weight;
     directionX += tangent[0] * alignment * weight;
@@ -131,16 +127,10 @@ export function traceSegments(image: RgbaImage): Segment[] {
   const { width, height } = image;
   const claimed = new Uint8Array(width * height);
   const segments: Segment[] = [];
+  const neighborOffsets = [0, -1, 1, -width, width];
   let chainCount = 0;
   for (const anchor of findAnchors(image)) {
-    if (
-      claimed[anchor] ||
-      claimed[anchor - 1] ||
-      claimed[anchor + 1] ||
-      claimed[anchor - width] ||
-      claimed[anchor + width]
-    )
-      continue;
+    if (neighborOffsets.some((offset) => claimed[anchor + offset])) continue;
     const [x, y] = getEdgeTangent(image, anchor);
     const origin = locateEdge(image, anchor % width, Math.floor(anchor / width), x * x > y * y);
     if (!origin) continue;
