@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { impactAsync } from 'expo-haptics';
 import { openSettings } from 'expo-linking';
 import { useCapturePreferencesStore } from '@/store/capturePreferencesStore';
@@ -18,6 +18,11 @@ jest.mock('@/platform/readLocalUri', () => ({ readLocalUri: async () => Uint8Arr
 jest.mock('@/platform/photoPicker', () => ({
   pickPhotos: async () => [{ uri: 'file:///a.jpg' }, { uri: 'file:///b.jpg' }],
 }));
+// Reanimated's own mock omits this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useFrameCallback: () => ({ setActive() {} }),
+}));
 // Skia has no native side under Jest.
 jest.mock('@/services/photos', () => jest.requireActual('../standIns/photoServices'));
 jest.mock('@/components/capture/skiaLayers', () => ({
@@ -33,13 +38,13 @@ beforeEach(() => {
 });
 
 async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  await fireEventAsync.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function openCapture(tileText) {
   const storage = await renderApp('/');
-  fireEvent.press(await screen.findByText(tileText));
-  fireEvent(await screen.findByText('Looking for the edges'), 'layout', LAYOUT_EVENT);
+  await fireEventAsync.press(await screen.findByText(tileText));
+  await fireEventAsync(await screen.findByText('Looking for the edges'), 'layout', LAYOUT_EVENT);
   return storage;
 }
 
