@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText, Chip, IconButton, SectionLabel, Sheet, SwitchRow } from '@/components/ui';
-import { getVisibleTextBlocks } from '@/core/redaction';
+import { getUnboxedTextBlocks } from '@/core/redaction';
 import { messages } from '@/i18n';
 import { getPageLabel } from '@/i18n/getPageLabel';
 import { CategoryDot } from './CategoryDot';
@@ -18,7 +18,7 @@ const { list, categories } = messages.redact;
 export function BoxListSheet({ editor, onClose }: BoxListSheetProps) {
   const { page, pageIndex, pageDetections } = editor;
   const { data: textBlocks = [] } = useTextBlocks(page);
-  const unboxedLines = getVisibleTextBlocks(
+  const unboxedLines = getUnboxedTextBlocks(
     textBlocks,
     pageDetections.map(({ box }) => box),
   );

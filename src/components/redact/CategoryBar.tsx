@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText, Button, Chip } from '@/components/ui';
 import { DETECTION_CATEGORIES } from '@/core/model';
 import { countCategories, isHidingAllCategories } from '@/core/redaction';
@@ -13,18 +13,36 @@ interface CategoryBarProps {
 }
 
 const { redact } = messages;
+/** In a narrower window, wrapped chips would take too many rows from the page, so they scroll. */
+const MIN_WIDTH_FOR_WRAPPING = 600;
 
 /** "Hide all" and a chip for each category. Both act on every page. */
 export function CategoryBar({ editor, isRecognized }: CategoryBarProps) {
   const backgroundColor = usePalette().card;
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_WRAPPING;
   const { edits, scanDetections, setCategoriesHidden } = editor;
   const isAllHidden =
     scanDetections.every(({ hidden }) => hidden) &&
     (isRecognized ? scanDetections.length > 0 : isHidingAllCategories(edits));
 
+  const chips = countCategories(scanDetections).map(({ category, ...count }) => {
+    const name = redact.categories[category];
+    const isHidden = count.hiddenCount === count.totalCount;
+    return (
+      <Chip
+        key={category}
+        label={redact.categoryChip(name, count.totalCount)}
+        accessibilityLabel={redact.categoryState(name, count)}
+        leading={<CategoryDot category={category} />}
+        selected={isHidden}
+        onPress={() => setCategoriesHidden([category], !isHidden)}
+      />
+    );
+  });
+
   return (
     <View style={{ backgroundColor }}>
-      <View style={styles.bar}>
+      <View style={[styles.bar, isWide && styles.wrappingBar]}>
         <Button
           label={redact.hideAll}
           icon={isAllHidden ? 'checkmark-circle' : 'eye-off'}
@@ -37,26 +55,17 @@ export function CategoryBar({ editor, isRecognized }: CategoryBarProps) {
             {redact.hideAllEarly}
           </AppText>
         )}
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.chips}
-        >
-          {countCategories(scanDetections).map(({ category, ...count }) => {
-            const name = redact.categories[category];
-            const isHidden = count.hiddenCount === count.totalCount;
-            return (
-              <Chip
-                key={category}
-                label={redact.categoryChip(name, count.totalCount)}
-                accessibilityLabel={redact.categoryState(name, count)}
-                leading={<CategoryDot category={category} />}
-                selected={isHidden}
-                onPress={() => setCategoriesHidden([category], !isHidden)}
-              />
-            );
-          })}
-        </ScrollView>
+        {isWide ? (
+          chips
+        ) : (
+          <ScrollView
+            horizontal
+            showsHorizontalScrollIndicator={false}
+            contentContainerStyle={styles.chips}
+          >
+            {chips}
+          </ScrollView>
+        )}
       </View>
     </View>
   );
@@ -67,10 +76,11 @@ const styles = StyleSheet.create({
     ...contentColumn,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 8,
+    columnGap: 8,
     paddingLeft: 12,
     paddingVertical: 6,
   },
+  wrappingBar: { flexWrap: 'wrap', justifyContent: 'center', paddingRight: 12 },
   placeholder: { flexShrink: 1 },
   chips: { gap: 8, paddingRight: 12 },
 });

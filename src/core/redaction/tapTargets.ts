@@ -10,6 +10,7 @@ import {
   type Size,
 } from '../geometry';
 import type { Detection, TextBlock } from '../model';
+import { getUnboxedTextBlocks } from './visibleText';
 
 export interface PageTap {
   /** Normalised to the page. */
@@ -56,11 +57,10 @@ export function findTapTarget(
   textBlocks: readonly TextBlock[],
   tap: PageTap,
 ): TapTarget | null {
-  const unboxedWords = textBlocks
-    .flatMap(({ words, angle }) => words.map((word) => ({ ...word, angle })))
-    .filter(
-      (word) => !detections.some(({ box }) => getCoverage(word.box, box) >= DUPLICATE_COVERAGE),
-    );
+  const boxes = detections.map(({ box }) => box);
+  const unboxedWords = getUnboxedTextBlocks(textBlocks, boxes).flatMap(({ words, angle }) =>
+    words.map((word) => ({ ...word, angle })),
+  );
   const word = findNearestTarget(unboxedWords, tap);
   const detection = findNearestTarget(detections, tap);
   if (!detection) return word ? { word } : null;

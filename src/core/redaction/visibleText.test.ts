@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 import { createTextBlock } from '../../../test/standIns/recognition';
-import { getVisibleTextBlocks, listCoveredPhrases } from './visibleText';
+import { getUnboxedTextBlocks, getVisibleTextBlocks, listCoveredPhrases } from './visibleText';
 
 const LINE = createTextBlock('Tenant Alex Rivera', { x: 0, y: 0.5, w: 0.9, h: 0.1 });
 const LAST_LETTER_CORNER = { x: 0.89, y: 0.59, w: 0.05, h: 0.05 };
@@ -18,6 +18,10 @@ it('removes a line of which no word is visible', () => {
 
 it('removes a line that has no word boxes', () => {
   expect(getVisibleTextBlocks([{ ...LINE, words: [] }], [LAST_LETTER_CORNER])).toEqual([]);
+});
+
+it('counts a word that a box barely touches as unboxed', () => {
+  expect(getUnboxedTextBlocks([LINE], [LAST_LETTER_CORNER])).toMatchObject([{ text: LINE.text }]);
 });
 
 it('lists the words under a box as one phrase, without those that it only touches', () => {

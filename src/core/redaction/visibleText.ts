@@ -1,7 +1,7 @@
 import { getCoverage, uniteBoxes, type Box } from '../geometry';
 import type { TextBlock, TextWord } from '../model';
 
-const MIN_PHRASE_WORD_COVERAGE = 0.7;
+const MIN_WORD_COVERAGE = 0.7;
 /** Shorter text, such as a misread stroke of a signature, would match all over a page. */
 const MIN_PHRASE_LENGTH = 2;
 
@@ -16,17 +16,36 @@ function isTouched({ box }: TextWord, hiddenBoxes: readonly Box[]): boolean {
   );
 }
 
-/** `textBlocks` without any word that one of `hiddenBoxes` touches. */
-export function getVisibleTextBlocks(
+function isMostlyCovered(word: TextWord, box: Box): boolean {
+  return getCoverage(word.box, box) >= MIN_WORD_COVERAGE;
+}
+
+function removeWords(
   textBlocks: readonly TextBlock[],
-  hiddenBoxes: readonly Box[],
+  isRemoved: (word: TextWord) => boolean,
 ): TextBlock[] {
   return textBlocks.flatMap((block) => {
-    const words = block.words.filter((word) => !isTouched(word, hiddenBoxes));
+    const words = block.words.filter((word) => !isRemoved(word));
     if (words.length === 0) return [];
     const text = words.map((word) => word.text).join(' ');
     return { ...block, words, text, box: uniteBoxes(words.map((word) => word.box)) };
   });
+}
+
+/** The text that may leave the app: no word that one of `hiddenBoxes` even touches. */
+export function getVisibleTextBlocks(
+  textBlocks: readonly TextBlock[],
+  hiddenBoxes: readonly Box[],
+): TextBlock[] {
+  return removeWords(textBlocks, (word) => isTouched(word, hiddenBoxes));
+}
+
+/** The text that the user can still put a box on, including words that `boxes` only touch. */
+export function getUnboxedTextBlocks(
+  textBlocks: readonly TextBlock[],
+  boxes: readonly Box[],
+): TextBlock[] {
+  return removeWords(textBlocks, (word) => boxes.some((box) => isMostlyCovered(word, box)));
 }
 
 /** The words that `getVisibleTextBlocks` removes. */
@@ -47,7 +66,7 @@ export function listCoveredPhrases(
 ): string[] {
   const getPhrase = ({ words }: TextBlock, box: Box) =>
     words
-      .filter((word) => getCoverage(word.box, box) >= MIN_PHRASE_WORD_COVERAGE)
+      .filter((word) => isMostlyCovered(word, box))
       .map((word) => word.text)
       .join(' ');
   return boxes

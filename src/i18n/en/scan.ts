@@ -23,7 +23,7 @@ export const scan = {
     pending: ({ completed, total }: Progress) =>
       total === 1
         ? 'Looking for personal details…'
-        : `Looking for personal details… ${formatNumber(completed)} of ${formatNumber(total)} pages`,
+        : `Looking for personal details… ${formatNumber(completed)} of ${formatNumber(total)}`,
     failed: (count: number) =>
       `${formatCount(count, 'page', 'pages')} could not be read or checked for personal details.`,
     retry: 'Retry text recognition',
@@ -53,7 +53,7 @@ export const scan = {
     pending: 'The text appears here once this page has been read.',
     failed: 'This page could not be read.',
     done: 'There is no text to show for this page.',
-    redactedNote: 'Hidden details are left out.',
+    redactedNote: 'Words under or next to a box are left out.',
     copy: 'Copy text',
     copyAll: 'Copy all pages',
     copied: 'Text copied.',
