@@ -178,6 +178,8 @@ describe('e-mail', () => {
     ['Ana Ruiz\nana ruiz@corvane.com', 'ana.ruiz@corvane.com'],
     ['Lola Ruiz\n1o1a@corvane.com', 'lola@corvane.com'],
     ['info@corvane.com\nana@corvane.com', 'ana@corvane.com'],
+    ['anaQcorvane.com\nwww.corvane.com', 'ana@corvane.com'],
+    ['Lola Ruiz\nlo la@cor vane. studio', 'lola@corvane.studio'],
     ['Follow us @corvane', ''],
   ])('reads %j as %j', (text, expected) => {
     expect(extractFields(text).email).toBe(expected);

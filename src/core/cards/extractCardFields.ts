@@ -13,6 +13,7 @@ import type { CardContext } from './types';
 
 // Recognition reads a sign that it does not know as a question mark.
 const STRAY_MARKS = /[®™©?]|^[\s.,:;*_~·-]+|[\s:;*_~·]+$/g;
+const JOINED_PUNCTUATION = /(?<=,)(?=[A-Za-z])|(?<=\.)(?=[A-Z][A-Za-z]{2})/g;
 const JOINED_WORDS = /(?<=[A-Za-z][a-z]{2})(?<!Mac)(?=[A-Z][a-z.])/g;
 
 function listDescriptiveLines(lines: readonly CardLine[]): CardLine[] {
@@ -20,7 +21,8 @@ function listDescriptiveLines(lines: readonly CardLine[]): CardLine[] {
 }
 
 /** Brands join words on purpose, so only a name or a title is split. */
-function restoreSpaces(text: string): string {
+function restoreSpaces(line: string): string {
+  const text = line.replace(JOINED_PUNCTUATION, ' ');
   const spacedText = text.replace(JOINED_WORDS, ' ');
   return containsCommonName(spacedText) || jobTitles.hasTerm(spacedText) ? spacedText : text;
 }

@@ -56,6 +56,7 @@ const MIN_LOGO_SIZE = 1.2;
 const MAX_LOGO_LINE_WORD_COUNT = 2;
 const MAX_FRAGMENT_LETTER_COUNT = 2;
 const MIN_CERTAIN_CONFIDENCE = 0.75;
+const REGION_CODE = /, [A-Z]{2,3}$/;
 const OPEN_JOINT = /(?:&|\b(?:the|of|and|for|de))\n|\n(?:&|(?:of|and)\b)/i;
 
 /** Whether `second` continues the name that `first` begins, as in a logo set on two lines. */
@@ -83,11 +84,15 @@ function isOneName(first: CardLine, second: CardLine, context: CardContext): boo
   return (
     isLogo ||
     OPEN_JOINT.test(`${first.text}\n${second.text}`) ||
-    isGenericName(second.text) ||
+    (isGenericName(second.text) && !hasInstitutionWord(first.text)) ||
     (firstSimilarity > 0 &&
       secondSimilarity > 0 &&
       pairSimilarity > Math.max(firstSimilarity, secondSimilarity))
   );
+}
+
+function isPlaceName(text: string): boolean {
+  return hasStreetWord(text) || REGION_CODE.test(text) || (hasDigit(text) && text.includes(' '));
 }
 
 function isBelowLogo(phrase: Phrase, { descriptiveLines }: CardContext): boolean {
@@ -116,8 +121,7 @@ function scoreCompany(phrase: Phrase, name: Phrase | undefined, context: CardCon
     isTagline: !isLegalName && !isInstitution && isBelowLogo(phrase, context),
     hasTitleWord: !isLegalName && jobTitles.hasTerm(text),
     isProse: !isLarge && proseWords.hasTerm(text),
-    isPlace:
-      !isLegalName && !isLarge && (hasStreetWord(text) || (hasDigit(text) && text.includes(' '))),
+    isPlace: !isLegalName && !isLarge && isPlaceName(text),
     isFragment: countLetters(text) <= MAX_FRAGMENT_LETTER_COUNT,
     isUncertain: phrase.confidence < MIN_CERTAIN_CONFIDENCE,
   });

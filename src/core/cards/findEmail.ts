@@ -2,10 +2,9 @@ import { mergeLookalikes } from '../text/lookalikes';
 import { createTermSet } from '../text/vocabulary';
 import type { CardLine } from './cardLines';
 import { listWordKeys } from './lineTraits';
-import { DOMAIN_SUFFIXES, MAIL_PROVIDERS } from './vocabulary/contactLabels';
+import { DOMAIN_SUFFIXES, SHARED_DOMAINS } from './vocabulary/contactLabels';
 
 const SUFFIX = `(?:${DOMAIN_SUFFIXES.join('|')})`;
-const EMAIL_LABEL = /(?<![\w@.])(?:e-mai[l1i]|e ?mai[l1i]\b)(?!@) ?[:.-]?/i;
 const INITIAL_LABEL = /^E[.-]?(?=[a-z][a-z\d._-]*@)/;
 const EMAIL = /([a-z\d][\w.+'-]{0,63})@([a-z\d-]{1,63}(?:\.[a-z\d-]{1,63}){0,5})/i;
 const WEBSITE = new RegExp(
@@ -15,19 +14,50 @@ const WEBSITE = new RegExp(
 const SHARED_MAILBOX =
   /^(?:info|contact|office|sales|hello|admin|mail|support|enquiries|service)@/i;
 const MISREAD_INITIAL_L = /^[I1](?!nfo)(?=[a-z.])/;
+const MISREAD_LETTER = /\d|[a-z]I|^I[a-z]/;
+const MISREAD_AT_SIGN = /\w\w[aegoOQ08?]$/;
 const MIN_REPAIR_LENGTH = 3;
 
-const mailProviders = createTermSet(MAIL_PROVIDERS);
+/** Applied in order. Each comment shows the misreading that the entry repairs. */
+const PUNCTUATION_REPAIRS: [pattern: RegExp, replacement: string][] = [
+  // E-mailana@corvane.com
+  [/(?<![\w@.])(?:e-mai[l1i]|e ?mai[l1i]\b)(?!@) ?[:.-]?/i, ' '],
+  // ana @ corvane.com, ana©corvane.com, ana(at)corvane.com
+  [/ ?(?:@|(?<=\w ?)[©®](?= ?[a-z\d-]+\.)|[[(]at[\])]) ?/i, '@'],
+  // ana. ruiz@corvane.com
+  [/(?<=\w\w) ?([._]) ?(?=[\w.-]*@)/g, '$1'],
+  // ana@corvane com
+  [new RegExp(String.raw`(?<=@[\w.-]+) ?[., ] ?(?=${SUFFIX}\b|(?:co|ac)[.,])`, 'gi'), '.'],
+  // ana@corvane.co. uk
+  [/(?<=@[\w.-]+) ?[.,] ?(?=[a-z]{2}\b|[a-z]+\.[a-z]{2,3}$)(?!www)/g, '.'],
+  // ana@cor vane. studio
+  [/(?<=@[\w -]+\.?) (?=[\w -]*\.|(?<=\. ))/g, ''],
+  // ana@corvanecom
+  [new RegExp(String.raw`(?<=@[\w-]+)(?=${SUFFIX}$)`, 'i'), '.'],
+];
 
-/** Recognition adds spaces around signs, reads "." as "," and "@" as "©", and drops small dots. */
-function restorePunctuation(text: string): string {
-  return text
-    .replace(EMAIL_LABEL, ' ')
-    .replace(/ ?(?:@|(?<=\w ?)[©®](?= ?[a-z\d-]+\.)|[[(]at[\])]) ?/i, '@')
-    .replace(/(?<=\w\w) ?([._]) ?(?=[\w.-]*@)/g, '$1')
-    .replace(new RegExp(String.raw`(?<=@[\w.-]+) ?[., ] ?(?=${SUFFIX}\b|(?:co|ac)[.,])`, 'gi'), '.')
-    .replace(/(?<=@[\w.-]+) ?[.,] ?(?=[a-z]{2}\b|[a-z]+\.[a-z]{2,3}$)(?!www)/g, '.')
-    .replace(new RegExp(String.raw`(?<=@[\w-]+)(?=${SUFFIX}$)`, 'i'), '.');
+const sharedDomains = createTermSet(SHARED_DOMAINS);
+
+function restorePunctuation(line: string): string {
+  return PUNCTUATION_REPAIRS.reduce(
+    (text, [pattern, replacement]) => text.replace(pattern, replacement),
+    line,
+  );
+}
+
+function listWebsites(lines: readonly CardLine[]): string[] {
+  return lines.flatMap((line) => {
+    const match = WEBSITE.exec(line.text);
+    return match ? (match[1] ?? match[2]) : [];
+  });
+}
+
+/** An "@" that was read as a letter or a digit is found by the web domain that follows it. */
+function restoreAtSign(text: string, websites: readonly string[]): string {
+  const domain = websites.find(
+    (website) => text.endsWith(website) && MISREAD_AT_SIGN.test(text.slice(0, -website.length)),
+  );
+  return domain && !text.includes('@') ? `${text.slice(0, -domain.length - 1)}@${domain}` : text;
 }
 
 function readEmail(line: string, printedWords: readonly string[]): string | undefined {
@@ -39,10 +69,12 @@ function readEmail(line: string, printedWords: readonly string[]): string | unde
   const previousWord = text.slice(0, match.index).trim().split(/[ :]/).at(-1) ?? '';
   if (previousWord.length > 1 && printedWords.includes(previousWord))
     return `${previousWord}.${address}`;
-  const startsWithWord = printedWords.some(
-    (word) => address.toLowerCase().startsWith(word) && word.length > 1,
-  );
-  return startsWithWord ? address : address.replace(INITIAL_LABEL, '');
+  const startsWithWord = (candidate: string) =>
+    printedWords.some((word) => word.length > 1 && candidate.toLowerCase().startsWith(word));
+  if (startsWithWord(address)) return address;
+  // A word of the name may have gained a space.
+  const isSplitWord = /^[a-z]+$/.test(previousWord) && startsWithWord(previousWord + address);
+  return isSplitWord ? previousWord + address : address.replace(INITIAL_LABEL, '');
 }
 
 /** The holder's own address if there is one, otherwise a shared mailbox. */
@@ -51,7 +83,10 @@ export function findEmail(
   descriptiveLines: readonly CardLine[],
 ): string {
   const printedWords = descriptiveLines.flatMap((line) => listWordKeys(line.text));
-  const addresses = lines.flatMap((line) => readEmail(line.text, printedWords) ?? []);
+  const websites = listWebsites(lines);
+  const addresses = lines.flatMap(
+    ({ text }) => readEmail(restoreAtSign(text, websites), printedWords) ?? [],
+  );
   const completeAddresses = addresses.filter((address) => /@.+\./.test(address));
   return (
     completeAddresses.find((address) => !SHARED_MAILBOX.test(address)) ?? completeAddresses[0] ?? ''
@@ -66,7 +101,7 @@ export function repairEmail(email: string, printedText: string): string {
     .reduce((address, word) => {
       const start = mergeLookalikes(address.toLowerCase()).indexOf(mergeLookalikes(word));
       const end = start + word.length;
-      const isMisread = start >= 0 && /\d|[a-z]I|^I[a-z]/.test(address.slice(start, end));
+      const isMisread = start >= 0 && MISREAD_LETTER.test(address.slice(start, end));
       return isMisread ? address.slice(0, start) + word + address.slice(end) : address;
     }, withInitial);
 }
@@ -80,11 +115,7 @@ function getDomainOwner(domain: string): string | undefined {
 
 /** The names in the card's e-mail and web domains, which usually spell its company. */
 export function listDomainOwners(lines: readonly CardLine[], email: string): string[] {
-  const websites = lines.flatMap((line) => {
-    const match = WEBSITE.exec(line.text);
-    return match ? (match[1] ?? match[2]) : [];
-  });
-  return [email.split('@')[1] ?? '', ...websites]
+  return [email.split('@')[1] ?? '', ...listWebsites(lines)]
     .flatMap((domain) => getDomainOwner(domain) ?? [])
-    .filter((owner) => !mailProviders.has(owner));
+    .filter((owner) => !sharedDomains.has(owner));
 }

@@ -37,7 +37,7 @@ export function hasBusinessWord(text: string): boolean {
 export function isGenericName(text: string): boolean {
   const rest = [legalForms, institutionWords, businessWords].reduce(
     (masked, matcher) => matcher.maskTerms(masked),
-    text.replace(/(?!^)\([^()]{1,20}\)?|^\(\w{1,3}\)|\band\b/gi, ' '),
+    text.replace(/(?!^)\([^()]{1,20}\)?|^\(\w{1,3}\)|\b(?:and|co)\b/gi, ' '),
   );
   return getAlphanumerics(rest) === '';
 }

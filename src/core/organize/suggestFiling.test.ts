@@ -139,6 +139,7 @@ describe('private text', () => {
     ],
     ['an always-hidden kind', { text: 'Prescription\nPatient' }, ['medical'], /medical/i],
     ['a phone number', createReceipt('Taxi +44 20 7946 0321'), [], /7946/],
+    ['an undetected long number', { text: 'Member Club 55012' }, [], /55012/],
     ['part of a detected number', { text: 'Member 6819', privateTexts: ['31926819'] }, [], /6819/],
     ['a word that the user covered', { text: INVOICE, privateTexts: ['Harbour'] }, [], /harbour/i],
     [

@@ -10,6 +10,8 @@ import { TOPIC_BY_KIND } from './vocabulary/folderTopics';
 const TITLE_SEPARATOR = ' – ';
 // Two names and a date stay within the maximum title length.
 const MAX_NAME_LENGTH = 48;
+// Longer than a year, so it may be a personal number that detection missed.
+const LONG_NUMBER = /\d{5}/;
 // Part of a word, or half of a surrogate pair.
 const CUT_OFF_ENDING = / \S*$|[\ud800-\udbff]$/;
 
@@ -32,7 +34,7 @@ export function suggestFiling(content: ScanContent, context: OrganizeContext): F
   const isPrivate = createPrivacyCheck(content.privateTexts, context.hiddenWords);
   const isUsable = (text: string) => text !== '' && !isPrivate(text);
   const formatName = (name: string) =>
-    isUsable(name) ? shortenName(convertToTitleCase(name)) : '';
+    isUsable(name) && !LONG_NUMBER.test(name) ? shortenName(convertToTitleCase(name)) : '';
 
   const { kind, ...description } = describeScan(content, context.isMonthFirst);
   const subject = formatName(description.subject);

@@ -72,6 +72,7 @@ describe('total', () => {
   it.each([
     ['is not the subtotal', 'Subtotal\t$20.00\nTax\t$1.65\nTotal\t$21.65', '$21.65'],
     ['is not the cash tendered', 'Total\t15.00\nTotal paid\t20.00\nChange\t5.00', '15.00'],
+    ['is not the balance returned', 'Total\t10.00\nCash\t50.00\nBalance\t40.00', '10.00'],
     ['is not the savings', 'Total\t8.40\nTotal savings\t12.00', '8.40'],
     ['is not the total of the tax table', 'Total\t12.00\nVAT summary\nTotal\t2.00', '12.00'],
     ['is the rounded amount', 'Total\t9.97\nRounding\t-0.02\n9.95\nCash\t9.95', '9.95'],

@@ -38,11 +38,11 @@ const HEADER_BLOCK_COUNT = 16;
 const MIN_LETTER_COUNT = 2;
 const MAX_SHORT_LETTER_COUNT = 3;
 const MIN_CERTAIN_CONFIDENCE = 0.8;
-const REGISTRATION_NUMBER = /\([^()]{0,16}\d{5}.*|[A-Z]{0,2}\d{5,14}-?[A-Z]\)?$/;
+const REGISTRATION_NUMBER = /\([^()]{0,16}(?:\d[A-Z]?){5}.*|[A-Z]{0,2}\d{5,14}-?[A-Z]\)?$/;
 const LABELED_VALUE = /:|^\W?company\b/i;
 const BRANCH_NUMBER = /# ?\d+$/;
 const DECORATION = /^[\s*=~_<>.:,!-]{1,40}|[\s*=~_<>:,!-]{1,40}$/g;
-const LINE_CONTINUATION = /(?:&|\band|\([^()]{1,20})\n|\n(?:&|and\b)/i;
+const LINE_CONTINUATION = /(?:&|\band|\bthe|\([^()]{1,20})\n|\n(?:&|and\b)/i;
 
 const greetings = createTermMatcher(GREETINGS);
 const headerWords = createTermMatcher(HEADER_WORDS);

@@ -20,6 +20,7 @@ const WEIGHTS = {
   isCashWithChange: -3,
   isRoundedTotal: 4,
   isSumWithSurcharge: 2.5,
+  isSumLessDiscount: 1.5,
   isRepeated: 0.5,
   relativeValue: 2,
 };
@@ -33,6 +34,18 @@ const taxTableHeadings = createTermMatcher(TAX_TABLE_HEADINGS);
 
 function listValues(rows: readonly AmountRow[], kinds: readonly AmountKind[]): number[] {
   return rows.filter(({ kind }) => kind && kinds.includes(kind)).map((row) => row.value);
+}
+
+/** Change is also labelled "Balance", so the row after the cash counts when the two add up. */
+function listChangeValues(rows: readonly AmountRow[], totals: readonly number[]): number[] {
+  return rows
+    .filter(({ kind, value }, index) => {
+      const previous = rows[index - 1];
+      return (
+        kind === 'change' || (previous?.kind === 'cash' && totals.includes(previous.value - value))
+      );
+    })
+    .map((row) => row.value);
 }
 
 /** The tax table below the payment has a "Total" row of its own. */
@@ -63,7 +76,7 @@ export function findTotal(lines: readonly string[]): string {
   const sums = [...subtotals, ...totals];
   const surcharges = listValues(rows, ['surcharge']);
   const cashValues = listValues(rows, ['cash']);
-  const changeValues = listValues(rows, ['change']);
+  const changeValues = listChangeValues(rows, totals);
   const maxValue = Math.max(...rows.map((row) => row.value));
 
   const best = findBest(rows, ({ value }) =>
@@ -80,6 +93,9 @@ export function findTotal(lines: readonly string[]): string {
         value % ROUNDING_STEP === 0 &&
         sums.some((sum) => sum !== value && Math.abs(sum - value) < ROUNDING_STEP),
       isSumWithSurcharge: surcharges.some((surcharge) => sums.includes(value - surcharge)),
+      isSumLessDiscount: listValues(rows, ['discount']).some((discount) =>
+        sums.includes(value + discount),
+      ),
       isRepeated: rows.filter((row) => row.value === value).length > 1,
       relativeValue: value / maxValue,
     }),

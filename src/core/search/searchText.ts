@@ -5,8 +5,8 @@ import { foldText } from '../text/foldText';
 const CJK_GAP = new RegExp(String.raw`([${CJK}])\s+(?=[${CJK}])`, 'g');
 // Phone keyboards replace straight quotes with these as the user types.
 const TYPOGRAPHIC_QUOTES = /[“”„]/g;
-// Bounds the size of the SQL expression when a whole page is pasted as the query.
-const MAX_TERM_COUNT = 32;
+// Keeps a pasted page within SQLite's limits on patterns and expressions.
+const MAX_QUERY_LENGTH = 500;
 
 export function foldSearchText(text: string): string {
   return foldText(normalizeSigns(text)).replace(TYPOGRAPHIC_QUOTES, '"');
@@ -22,7 +22,7 @@ function listDistinctWords(text: string): string[] {
 
 /** A scan matches when each term is a substring of its index text. */
 export function parseSearchTerms(query: string): string[] {
-  return listDistinctWords(query).slice(0, MAX_TERM_COUNT);
+  return listDistinctWords(query.slice(0, MAX_QUERY_LENGTH));
 }
 
 /** No term contains whitespace, so storing each distinct word once loses no match. */

@@ -22,9 +22,11 @@ export const WEB_LABELS: Vocabulary = {
   all: 'e mail, mail, web, website, url, address, skype, twitter, linkedin, facebook, instagram, wechat, 邮箱, 网址, 地址, 微信',
 };
 
-/** Their domains say nothing about the holder's company. */
-export const MAIL_PROVIDERS: Vocabulary = {
-  all: 'gmail, googlemail, yahoo, ymail, hotmail, outlook, live, msn, aol, icloud, me, mac, mail, email, proton, protonmail, gmx, web, t-online, orange, wanadoo, free, libero, yandex, comcast, sbcglobal, att, verizon, earthlink, pacbell, btinternet, bigpond, rediffmail, qq, 163, 126, sina, foxmail, hinet, naver, hanmail, ieee, acm',
+/** These domains say nothing about the holder's company. */
+export const SHARED_DOMAINS: Vocabulary = {
+  social:
+    'linkedin, facebook, twitter, instagram, youtube, github, behance, etsy, wordpress, blogspot',
+  mail: 'gmail, googlemail, yahoo, ymail, hotmail, outlook, live, msn, aol, icloud, me, mac, mail, email, proton, protonmail, gmx, web, t-online, orange, wanadoo, free, libero, yandex, comcast, sbcglobal, att, verizon, earthlink, pacbell, btinternet, bigpond, rediffmail, qq, 163, 126, sina, foxmail, hinet, naver, hanmail, ieee, acm',
 };
 
 /** The parts of a domain that follow its owner's name, besides two-letter country codes. */
