@@ -1,11 +1,6 @@
 import { Contact, requestPermissionsAsync } from 'expo-contacts';
 import { addContact } from './contacts';
 
-jest.mock('expo-contacts', () => ({
-  Contact: { create: jest.fn() },
-  requestPermissionsAsync: jest.fn(),
-}));
-
 const FIELDS = {
   name: 'Dr. Maya Lindqvist',
   title: 'Manager',
