@@ -18,6 +18,7 @@ export async function createBlankPage(size, { background, textBlocks = [] } = {}
 export function createPlan(scans, overrides?) {
   return {
     name: 'Lease',
+    caption: '',
     format: 'pdf',
     sheets: layoutSheets(scans, { paper: 'a4', isIdOnOneSheet: true }),
     watermark: null,

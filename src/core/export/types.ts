@@ -40,6 +40,8 @@ export interface SheetMarks {
 export interface ExportPlan extends SheetMarks {
   /** The file name without its extension. */
   name: string;
+  /** The watermark's sentence for the text layer, without any hidden text. May be empty. */
+  caption: string;
   format: ExportFormat;
   sheets: Sheet[];
   maxByteCount: number | null;

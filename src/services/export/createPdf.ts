@@ -22,12 +22,12 @@ function encryptPdf(pdf: PDFDocument, password: string): void {
 /** The only metadata is the title, which equals the file's name. */
 export async function createPdf(
   sheets: RenderedSheet[],
-  { name, watermark, password }: ExportPlan,
+  { name, caption, password }: ExportPlan,
   signal?: AbortSignal,
 ): Promise<Uint8Array<ArrayBuffer>> {
   const pdf = await PDFDocument.create({ updateMetadata: false });
   await appendSheetPages(pdf, sheets, signal);
-  const pageRuns = sheets.map((sheet) => layoutTextLayer(sheet, watermark?.text));
+  const pageRuns = sheets.map((sheet) => layoutTextLayer(sheet, caption));
   await addTextLayer(pdf, pageRuns, signal);
   pdf.setTitle(name);
   if (password) encryptPdf(pdf, password);

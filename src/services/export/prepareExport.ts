@@ -7,7 +7,7 @@ import type { AppStorage } from '../storage';
 import { loadExportScan, type ExportScan, type PageSelection } from './loadExportScan';
 
 export interface ExportRequest
-  extends PageSelection, LayoutOptions, Omit<ExportPlan, 'name' | 'sheets'> {
+  extends PageSelection, LayoutOptions, Omit<ExportPlan, 'name' | 'caption' | 'sheets'> {
   scanIds: string[];
   /** Empty without a watermark. */
   purpose: string;
@@ -22,23 +22,26 @@ export interface PreparedExport {
   failedPageCount: number;
 }
 
-async function buildExportName(scans: ExportScan[], purpose: string): Promise<string> {
+type TextFilter = (text: string) => string;
+
+async function createHiddenTextFilter(scans: ExportScan[]): Promise<TextFilter> {
+  const hiddenTexts = scans.flatMap((scan) => scan.hiddenTexts);
+  if (hiddenTexts.length === 0) return (text) => text;
+  const { removeHiddenText } = await import('@/core/export/removeHiddenText');
+  return (text) => removeHiddenText(text, hiddenTexts);
+}
+
+function buildExportName(scans: ExportScan[], purpose: string, filterText: TextFilter): string {
   const [{ title, mode, version, pendingPageCount, failedPageCount }] = scans;
   const isSingleScan = scans.length === 1;
-  const fallbackTitle = isSingleScan
-    ? messages.common.modes[mode]
-    : messages.share.multipleScansFileName;
   // The text under a box on an unrecognised page is unknown, so it could be any word of the title.
   const isTitleCheckable = version === 'original' || pendingPageCount + failedPageCount === 0;
-  const parts = { title: isSingleScan && isTitleCheckable ? title : '', purpose, fallbackTitle };
-  const hiddenTexts = scans.flatMap((scan) => scan.hiddenTexts);
-  if (hiddenTexts.length === 0) return buildFileName(parts);
-
-  const { removeHiddenText } = await import('@/core/export/removeHiddenText');
   return buildFileName({
-    title: removeHiddenText(parts.title, hiddenTexts),
-    purpose: removeHiddenText(purpose, hiddenTexts),
-    fallbackTitle,
+    title: isSingleScan && isTitleCheckable ? filterText(title) : '',
+    fallbackTitle: isSingleScan
+      ? messages.common.modes[mode]
+      : messages.share.multipleScansFileName,
+    purpose: filterText(purpose),
   });
 }
 
@@ -56,7 +59,9 @@ export async function prepareExport(
   if (scans.length === 0) throw new UserFacingError(messages.share.errors.noPages);
 
   const { format, watermark, shareMark, maxByteCount, password, isSearchable } = request;
-  const name = await buildExportName(scans, request.purpose);
+  const filterText = await createHiddenTextFilter(scans);
+  const name = buildExportName(scans, request.purpose, filterText);
+  const caption = watermark && isSearchable ? filterText(watermark.text) : '';
   const sheets = layoutSheets(
     scans.map(({ mode, pages }) => ({
       mode,
@@ -66,7 +71,7 @@ export async function prepareExport(
   );
   const dependentScans = scans.filter((scan) => scan.dependsOnRecognition);
   return {
-    plan: { name, sheets, format, watermark, shareMark, maxByteCount, password },
+    plan: { name, caption, sheets, format, watermark, shareMark, maxByteCount, password },
     scans: scans.map(({ id, version }) => ({ id, version })),
     pendingPageCount: getSum(dependentScans.map((scan) => scan.pendingPageCount)),
     failedPageCount: getSum(dependentScans.map((scan) => scan.failedPageCount)),

@@ -146,6 +146,14 @@ describe('hidden details', () => {
     expect(JSON.stringify(info)).not.toMatch(/rivera|alex/i);
   });
 
+  it('keeps a hidden word in the purpose out of the text layer', async () => {
+    await hideName();
+    const { text } = await sharePdf(
+      createRequest([await seedRecognizedScan()], { purpose: 'Rivera rental' }),
+    );
+    expect(text).toContain('For rental use only. Not valid otherwise.');
+  });
+
   it('shows everything when the user chooses the original', async () => {
     await hideName();
     const pdf = await sharePdf(
@@ -245,11 +253,11 @@ describe('options', () => {
     ).rejects.toThrow('Choose at least one page.');
   });
 
-  it("leaves out the page's words when the copy is not searchable", async () => {
+  it('has no text layer when the copy is not searchable', async () => {
     const request = createRequest([await seedRecognizedScan()], {
       preferences: { isSearchable: false },
     });
-    expect((await sharePdf(request)).text).not.toContain('Tenancy');
+    expect((await sharePdf(request)).text).toBe('');
   });
 
   it('prints without the password', async () => {

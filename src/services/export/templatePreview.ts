@@ -22,6 +22,7 @@ export async function renderTemplatePreview(
   const { sheets } = await createExport(
     {
       name: example.label,
+      caption: '',
       format: 'jpeg',
       sheets: layoutSheets([{ mode: 'id', pages: [page] }], { paper: 'a4', isIdOnOneSheet: false }),
       watermark: text ? { text, opacity, seed: id } : null,
