@@ -27,7 +27,7 @@ const MIN_HEIGHT_FOR_THUMBNAILS = 720;
 export function RedactionEditor({ redaction, initialPageId }: RedactionEditorProps) {
   const { scan, pages } = redaction;
   const editor = useRedactionEditor(redaction, initialPageId);
-  const { page, pageIndex, selectPage, selectedDetection } = editor;
+  const { pageIndex, selectPage, selectedDetection } = editor;
   const applyTask = useApplyRedaction(scan.id, editor);
   const [isListOpen, setIsListOpen] = useState(false);
   const hasRoomForThumbnails = useWindowDimensions().height >= MIN_HEIGHT_FOR_THUMBNAILS;

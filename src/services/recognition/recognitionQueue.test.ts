@@ -1,4 +1,4 @@
-import { expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, vi } from 'vitest';
 import { FULL_FRAME, rotateBox, rotateCorners } from '@/core/geometry';
 import { listPageDetections } from '@/db/detections';
 import { getPage, listPages, updatePage } from '@/db/pages';
@@ -14,7 +14,9 @@ import { deleteScans } from '../scans';
 import { commitRows } from '../storage';
 import { processPendingPage } from './processPendingPage';
 import { recognizePendingPages, requeueFailedPages } from './recognitionQueue';
+import { recognizePage } from './recognizePage';
 
+vi.mock('./recognizePage', { spy: true });
 vi.mock('@/platform/convertPhoto', () => import('../../../test/standIns/convertPhoto'));
 
 const LINES = createLines('Write to alex@mail.example');
@@ -25,27 +27,28 @@ const SIDEWAYS_LINES = LINES.map((line) => ({
   words: line.words.map((word) => ({ ...word, box: rotateBox(word.box, 1) })),
 }));
 
-function createSpiedEngines() {
-  return { ...pageEngines, ocrEngine: { recognize: vi.fn(pageEngines.ocrEngine.recognize) } };
-}
-
 /** Engines that run `action` during their first recognition. */
 function createInterruptedEngines(action) {
-  const engines = createSpiedEngines();
-  engines.ocrEngine.recognize.mockImplementationOnce(async (uri) => {
-    await action();
-    return pageEngines.ocrEngine.recognize(uri);
-  });
-  return engines;
+  const recognize = vi
+    .fn(pageEngines.ocrEngine.recognize)
+    .mockImplementationOnce(async (...args) => {
+      await action();
+      return pageEngines.ocrEngine.recognize(...args);
+    });
+  return { ...pageEngines, ocrEngine: { recognize } };
 }
 
-function listRecognizedUris(engines) {
-  return engines.ocrEngine.recognize.mock.calls.filter(([, region]) => !region).map(([uri]) => uri);
+function listRecognizedUris() {
+  return vi.mocked(recognizePage).mock.calls.map(([, image]) => image.uri);
 }
 
 async function listStatuses(storage, scanId) {
   return (await listPages(storage.database, scanId)).map((page) => page.ocrStatus);
 }
+
+beforeEach(() => {
+  vi.clearAllMocks();
+});
 
 it('stores the text of every pending page', async () => {
   const storage = await createTestStorage();
@@ -65,25 +68,23 @@ it('stores the text of every pending page', async () => {
 it('recognises each page once when it is started twice', async () => {
   const storage = await createTestStorage();
   await seedPendingScan(storage, [LINES, LINES, LINES]);
-  const engines = createSpiedEngines();
 
   await Promise.all([
-    recognizePendingPages(storage, engines),
-    recognizePendingPages(storage, engines),
+    recognizePendingPages(storage, pageEngines),
+    recognizePendingPages(storage, pageEngines),
   ]);
 
-  expect(listRecognizedUris(engines)).toHaveLength(3);
+  expect(listRecognizedUris()).toHaveLength(3);
 });
 
 it('starts with the latest scan', async () => {
   const storage = await createTestStorage();
   await seedPendingScan(storage, [LINES, LINES, LINES], { updatedAt: '2020-01-01T00:00:00.000Z' });
   const { pages } = await seedPendingScan(storage, [LINES]);
-  const engines = createSpiedEngines();
 
-  await recognizePendingPages(storage, engines);
+  await recognizePendingPages(storage, pageEngines);
 
-  const firstUris = listRecognizedUris(engines).slice(0, 2);
+  const firstUris = listRecognizedUris().slice(0, 2);
   expect(firstUris).toContain(await storage.files.getUri(pages[0].processedPath));
 });
 
