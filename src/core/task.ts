@@ -1,3 +1,5 @@
+import { throwIfAborted } from './errors';
+
 export interface Progress {
   completed: number;
   total: number;
@@ -7,4 +9,10 @@ export interface Progress {
 export interface TaskOptions {
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
+}
+
+/** Yields to the event loop for `durationMs`, then throws if `signal` was aborted meanwhile. */
+export async function waitFor(durationMs: number, signal?: AbortSignal): Promise<void> {
+  await new Promise((resolve) => setTimeout(resolve, durationMs));
+  throwIfAborted(signal);
 }

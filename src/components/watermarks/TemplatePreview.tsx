@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { SheetImage } from '@/components/share/SheetImage';
 import { Card, LoadingState, Notice } from '@/components/ui';
 import type { WatermarkTemplate } from '@/core/watermark';
+import { waitFor } from '@/core/task';
 import { messages } from '@/i18n';
 import { getErrorMessage } from '@/i18n/getErrorMessage';
 import { renderTemplatePreview, SAMPLE_CARD_SIZE } from '@/services/export/templatePreview';
-import { waitFor } from '@/services/export/waitFor';
 
 interface TemplatePreviewProps {
   template: WatermarkTemplate;

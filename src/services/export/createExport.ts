@@ -8,12 +8,11 @@ import {
   type RenderedSheet,
 } from '@/core/export';
 import { getSum } from '@/core/math';
-import type { Progress, TaskOptions } from '@/core/task';
+import { waitFor, type Progress, type TaskOptions } from '@/core/task';
 import { messages } from '@/i18n';
 import { getExportFontUri } from '@/platform/exportAssets';
 import { loadSheetRenderer, SHEET_CONCURRENCY } from '@/platform/sheetRenderer';
 import { packageSheets } from './packageSheets';
-import { waitFor } from './waitFor';
 
 async function checkGlyphCoverage(text: string): Promise<void> {
   const renderer = await loadSheetRenderer();

@@ -13,7 +13,7 @@ import {
   type PDFOperator,
 } from '@cantoo/pdf-lib';
 import type { TextRun } from '@/core/export';
-import { waitFor } from './waitFor';
+import { waitFor } from '@/core/task';
 import { embedGlyphlessFont, formatCode, GLYPH_DESCENT, GLYPH_WIDTH } from './glyphlessFont';
 
 /** Further digits would only add bytes. */

@@ -5,7 +5,7 @@ import {
   type ExportPlan,
   type ExportResult,
 } from '@/core/export';
-import type { TaskOptions } from '@/core/task';
+import { waitFor, type TaskOptions } from '@/core/task';
 import { printExport } from '@/platform/printExport';
 import { shareFiles } from '@/platform/shareFiles';
 import type { AppStorage } from '../storage';
@@ -13,7 +13,6 @@ import { createExport } from './createExport';
 import { prepareExport, type ExportRequest, type PreparedExport } from './prepareExport';
 import { addShareRecords, removeShareRecords } from './shareRecords';
 import type { ShareRequest } from './shareRequest';
-import { waitFor } from './waitFor';
 
 export type ShareDestination = 'shareSheet' | 'printer';
 

@@ -1,3 +1,5 @@
+import { waitFor } from '@/core/task';
+
 const SLICE_DURATION_MS = 50;
 
 /** Runs `steps` to their end, and lets the event loop run whenever a time slice is used up. */
@@ -7,7 +9,7 @@ export async function runInSlices<Result>(steps: Iterator<void, Result>): Promis
     const step = steps.next();
     if (step.done) return step.value;
     if (Date.now() - sliceStart >= SLICE_DURATION_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
+      await waitFor(0);
       sliceStart = Date.now();
     }
   }
