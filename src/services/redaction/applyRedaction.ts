@@ -39,12 +39,15 @@ async function buildVersion(
   { scan, pages, version, style }: ScanRedaction,
 ): Promise<RedactedVersion | null> {
   if (!pages.some(mayHideAnything)) return null;
+  // An unrecognised page may still contain a text that was hidden on the page it replaced.
+  const isRecognized = pages.every(({ ocrStatus }) => ocrStatus === 'done');
+  const earlierTexts = isRecognized ? [] : (version?.manualTexts ?? []);
   return {
     id: version?.id ?? randomUUID(),
     scanId: scan.id,
     createdAt: new Date().toISOString(),
     style,
-    manualTexts: await listManualTexts(reader, pages),
+    manualTexts: [...new Set([...earlierTexts, ...(await listManualTexts(reader, pages))])],
   };
 }
 

@@ -182,6 +182,29 @@ describe('after Apply', () => {
     expect(retakenPage.isCovered(findWordBox(retakenLines, 'Rivera'))).toBe(true);
   });
 
+  it('still hides that name when Apply runs before the retaken page is recognised', async () => {
+    const { storage, scanId, page } = await createScan();
+    await applyEdit(storage, scanId, drawBox(page, NAME_BOX));
+    await appendPage(storage, page, LINES);
+    await commitRows(storage, (tx) => tx.run('DELETE FROM pages WHERE id = ?', [page.id]));
+
+    await applyEdit(storage, scanId, hideAll);
+    await recognizePendingPages(storage, pageEngines);
+
+    const [retakenPage] = await readRedactedPages(storage, scanId);
+    expect(retakenPage.isCovered(NAME_BOX)).toBe(true);
+  });
+
+  it('keeps a name among the hidden texts after its page is deleted', async () => {
+    const { storage, scanId, page } = await createScan();
+    await applyEdit(storage, scanId, drawBox(page, NAME_BOX));
+
+    await appendPage(storage, page, []);
+    await commitRows(storage, (tx) => tx.run('DELETE FROM pages WHERE id = ?', [page.id]));
+
+    expect((await getRedactionStatus(storage, scanId)).hiddenTexts).toContain('Rivera');
+  });
+
   it('counts an added page as unreviewed until the next Apply', async () => {
     const { storage, scanId, page } = await createScan();
     await applyEdit(storage, scanId, hideAll);

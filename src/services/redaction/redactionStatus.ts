@@ -55,5 +55,6 @@ export async function getRedactionStatus(
   const pageTexts = await Promise.all(
     redaction.pages.map((page) => listHiddenTexts(storage.database, page)),
   );
-  return { ...summarizeRedaction(redaction), hiddenTexts: [...new Set(pageTexts.flat())] };
+  const hiddenTexts = new Set([...pageTexts.flat(), ...(redaction.version?.manualTexts ?? [])]);
+  return { ...summarizeRedaction(redaction), hiddenTexts: [...hiddenTexts] };
 }
