@@ -29,6 +29,12 @@ export async function hasPendingPages(reader: SqlReader, scanId: string): Promis
   return (await reader.getFirst(sql, [scanId])) !== null;
 }
 
+/** Returns the number of attempts since the page's status was last set, this one included. */
+export async function recordRecognitionAttempt(tx: Transaction, pageId: string): Promise<number> {
+  await tx.run('INSERT INTO recognition_attempts VALUES (?)', [pageId]);
+  return (await tx.getAll('SELECT 1 FROM recognition_attempts WHERE pageId = ?', [pageId])).length;
+}
+
 /** Does nothing when the page has since been recognised, edited or deleted. */
 export async function markPageFailed(tx: Transaction, page: Page): Promise<void> {
   await tx.run(

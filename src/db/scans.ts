@@ -4,13 +4,9 @@ import { insertRows, updateRow, type StoredRow } from './rows';
 
 export type ScanChanges = Partial<Pick<Scan, 'title' | 'folderId' | 'tags' | 'pageCount'>>;
 
-export function parseScanRow(row: StoredRow<Scan>): Scan {
-  return { ...row, tags: JSON.parse(row.tags) };
-}
-
 export async function getScan(reader: SqlReader, scanId: string): Promise<Scan | null> {
   const row = await reader.getFirst<StoredRow<Scan>>('SELECT * FROM scans WHERE id = ?', [scanId]);
-  return row && parseScanRow(row);
+  return row && { ...row, tags: JSON.parse(row.tags) };
 }
 
 export function insertScan(tx: Transaction, scan: Scan): Promise<void> {

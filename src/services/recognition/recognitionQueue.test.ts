@@ -2,6 +2,7 @@ import { beforeEach, expect, it, vi } from 'vitest';
 import { FULL_FRAME, rotateBox, rotateCorners } from '@/core/geometry';
 import { listPageDetections } from '@/db/detections';
 import { getPage, listPages, updatePage } from '@/db/pages';
+import { recordRecognitionAttempt } from '@/db/recognition';
 import { dumpStorage, expectAtomicOperation } from '../../../test/helpers/atomicity';
 import {
   createLines,
@@ -48,6 +49,21 @@ async function listStatuses(storage, scanId) {
 
 beforeEach(() => {
   vi.clearAllMocks();
+});
+
+it.each([
+  [2, 'done'],
+  [3, 'failed'],
+])('after %i interrupted attempts a page ends as %s', async (attemptCount, expected) => {
+  const storage = await createTestStorage();
+  const { scan, pages } = await seedPendingScan(storage, [LINES]);
+  for (let attempt = 0; attempt < attemptCount; attempt++) {
+    await commitRows(storage, (tx) => recordRecognitionAttempt(tx, pages[0].id));
+  }
+
+  await recognizePendingPages(storage, pageEngines);
+
+  expect(await listStatuses(storage, scan.id)).toEqual([expected]);
 });
 
 it('stores the text of every pending page', async () => {

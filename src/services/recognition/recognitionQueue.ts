@@ -4,6 +4,7 @@ import {
   hasPendingPages,
   listPendingPages,
   markPageFailed,
+  recordRecognitionAttempt,
   resetFailedPages,
 } from '@/db/recognition';
 import { loadScanRedaction } from '../redaction';
@@ -12,6 +13,8 @@ import { processPendingPage } from './processPendingPage';
 
 /** Both sides of an ID are recognised at once. */
 const WORKER_COUNT = 2;
+/** A page that crashes an engine would otherwise crash the app at every launch. */
+const MAX_ATTEMPT_COUNT = 3;
 
 const limit = pLimit(WORKER_COUNT);
 const activePageIds = new Set<string>();
@@ -28,6 +31,9 @@ async function runWorker(storage: AppStorage, engines: RecognitionEngines): Prom
     const page = await claimPendingPage(storage);
     if (!page) return;
     try {
+      const attemptCount = await commitRows(storage, (tx) => recordRecognitionAttempt(tx, page.id));
+      if (attemptCount > MAX_ATTEMPT_COUNT)
+        throw new Error(`Attempt ${attemptCount} is over the limit`);
       await processPendingPage(storage, engines, page);
     } catch {
       await commitRows(storage, (tx) => markPageFailed(tx, page));

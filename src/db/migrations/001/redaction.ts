@@ -9,6 +9,12 @@ export const REDACTION_SCHEMA = `
     crossChecked INTEGER NOT NULL
   ) STRICT;
 
+  CREATE TABLE recognition_attempts (
+    pageId TEXT NOT NULL REFERENCES pages (id) ON DELETE CASCADE
+  ) STRICT;
+  CREATE TRIGGER pages_ocrStatus_update AFTER UPDATE OF ocrStatus ON pages
+    BEGIN DELETE FROM recognition_attempts WHERE pageId = new.id; END;
+
   CREATE TABLE text_blocks (
     id TEXT PRIMARY KEY,
     pageId TEXT NOT NULL REFERENCES pages (id) ON DELETE CASCADE,
