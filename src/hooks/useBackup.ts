@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { formatISO } from 'date-fns/formatISO';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useForm } from 'react-hook-form';
 import { AbortError } from '@/core/errors';
 import { messages } from '@/i18n';
@@ -19,7 +19,7 @@ export function useCreateBackup(onFinish: () => void) {
     defaultValues: { passphrase: '', confirmation: '' },
   });
   const task = useStorageTask(async (storage, passphrase: string, options) => {
-    const fileName = messages.backup.fileName(formatISO(new Date(), { representation: 'date' }));
+    const fileName = messages.backup.fileName(lightFormat(new Date(), 'yyyy-MM-dd HHmmss'));
     await saveBackupFile(fileName, (write) => writeBackup(storage, { write, passphrase }, options));
     showToast(messages.backup.create.finished);
     onFinish();

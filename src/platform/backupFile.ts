@@ -1,23 +1,23 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, FileMode, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
+import { Directory, File, FileMode } from 'expo-file-system';
+import { AbortError } from '@/core/errors';
 import type { ByteSource, WriteBytes } from './backupFile.types';
-import { EXPORT_DIRECTORY_NAME } from './temporaryFiles';
 
-/** Streams a file to disk, then lets the user choose where to keep it. */
+/** Streams a file into a directory that the user picks. A share sheet would not confirm the save. */
 export async function saveBackupFile(
   fileName: string,
   writeContents: (write: WriteBytes) => Promise<void>,
 ): Promise<void> {
-  const file = new File(Paths.cache, EXPORT_DIRECTORY_NAME, fileName);
-  file.create({ intermediates: true, overwrite: true });
+  const directory = await Directory.pickDirectoryAsync().catch((error: Error) => {
+    throw error.message.includes('cancelled by the user') ? new AbortError(error.message) : error;
+  });
+  const file = directory.createFile(fileName, 'application/octet-stream');
   try {
     await writeContents(async (bytes) => file.write(bytes, { append: true }));
   } catch (error) {
     file.delete();
     throw error;
   }
-  await shareAsync(file.uri, { mimeType: 'application/octet-stream', UTI: 'public.data' });
 }
 
 export async function pickBackupFile(): Promise<ByteSource | null> {

@@ -19,7 +19,7 @@ export const backup = {
     finished: (addedCount: number, existingCount: number) =>
       `Restored ${common.scanCount(addedCount)}.${existingCount > 0 ? ` ${formatNumber(existingCount)} already on this device.` : ''}`,
   },
-  fileName: (isoDate: string) => `Inkveil backup ${isoDate}.inkveil`,
+  fileName: (timestamp: string) => `Inkveil backup ${timestamp}.inkveil`,
   passphrase: 'Passphrase',
   confirmPassphrase: 'Repeat passphrase',
   errors: {
