@@ -5,7 +5,7 @@ import type { ScanMode } from '@/core/model';
 import type { TaskOptions } from '@/core/task';
 import { addDraftPhoto, createDraft, saveDraft } from '@/services/drafts';
 import { renameScan } from '@/services/scans';
-import type { AppStorage } from '@/services/storage';
+import { withNewImages, type AppStorage } from '@/services/storage';
 import { startRecognition } from '@/store/recognitionStore';
 import { fontFamilies, fontSources } from '@/theme';
 import type { Paper } from './paper';
@@ -41,12 +41,11 @@ export async function loadSampleScans(
     onProgress?.({ completed: index, total: SAMPLE_SCANS.length });
     const draftId = await createDraft(storage, mode);
     for (const paper of papers) {
-      const uri = `data:image/jpeg;base64,${renderPaperPhoto({ skia: Skia, regular, bold }, paper)}`;
-      await addDraftPhoto(
-        storage,
-        { draftId, pageId: randomUUID(), source: { uri, name: title } },
-        { signal },
-      );
+      await withNewImages(storage, async (writeImage) => {
+        const photoPath = await writeImage(renderPaperPhoto({ skia: Skia, regular, bold }, paper));
+        const source = { uri: await storage.files.getUri(photoPath), name: title };
+        await addDraftPhoto(storage, { draftId, pageId: randomUUID(), source }, { signal });
+      });
     }
     await renameScan(storage, await saveDraft(storage, { draftId }), title);
     startRecognition();

@@ -51,12 +51,12 @@ function drawPaper(context: DrawingContext, canvas: SkCanvas, paper: Paper): voi
   paint.dispose();
 }
 
-/** Renders `paper` lying on a desk, as a base64 JPEG. */
+/** Renders `paper` lying on a desk, as JPEG bytes. */
 export function renderPaperPhoto(
   context: DrawingContext,
   paper: Paper,
   { corners = DEFAULT_CORNERS, size = scaleSize(paper, DEFAULT_PHOTO_SCALE) }: PhotoOptions = {},
-): string {
+): Uint8Array {
   const surface = context.skia.Surface.Make(size.width, size.height);
   if (!surface) throw new Error(`Cannot allocate a ${size.width} × ${size.height} surface`);
   const canvas = surface.getCanvas();
@@ -65,8 +65,8 @@ export function renderPaperPhoto(
   canvas.scale(1 / paper.width, 1 / paper.height);
   drawPaper(context, canvas, paper);
   const image = surface.makeImageSnapshot();
-  const base64 = image.encodeToBase64(JPEG_FORMAT, JPEG_QUALITY);
+  const bytes = image.encodeToBytes(JPEG_FORMAT, JPEG_QUALITY);
   image.dispose();
   surface.dispose();
-  return base64;
+  return bytes;
 }

@@ -26,7 +26,7 @@ const getDrawingContext = () => (drawingContext ??= loadDrawingContext());
 
 /** A JPEG of `paper` on a desk. Pass `{ corners: FULL_FRAME, size: paper }` for a flat page. */
 export async function drawPhoto(paper, options?) {
-  return Buffer.from(renderPaperPhoto(await getDrawingContext(), paper, options), 'base64');
+  return Buffer.from(renderPaperPhoto(await getDrawingContext(), paper, options));
 }
 
 /** The normalised box of the first occurrence of `substring` on `paper`. */

@@ -1,5 +1,5 @@
 import { useEffect, type PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useAppStateListener } from '@/hooks/useAppStateListener';
 import { deviceLock } from '@/platform/deviceLock';
 import {
@@ -26,6 +26,7 @@ export function LockGate({ children }: PropsWithChildren) {
     <>
       <View
         collapsable={false}
+        aria-hidden={isLocked}
         style={[
           styles.content,
           backgroundedAt !== null && styles.backgrounded,
@@ -43,5 +44,9 @@ const styles = StyleSheet.create({
   content: { flex: 1 },
   // The system shows the last frame on return, before the grace period has been checked.
   backgrounded: { opacity: 0 },
-  locked: { display: 'none' },
+  // On iOS, `display: 'none'` unmounts the native views and detaches their gesture recognizers.
+  locked:
+    Platform.OS === 'ios'
+      ? { ...StyleSheet.absoluteFill, opacity: 0, pointerEvents: 'none' }
+      : { display: 'none' },
 });
