@@ -8,8 +8,6 @@
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
     <meta name="theme-color" content="#3E51FB" />
-    <!-- Page translation would send the text of scans to the browser's vendor. -->
-    <meta name="google" content="notranslate" />
     <title>Inkveil</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="apple-touch-icon" href="/icons/icon-192.png" />
@@ -29,7 +27,7 @@
     </style>
     <script src="/registerServiceWorker.js" defer></script>
   </head>
-  <body translate="no">
+  <body>
     <noscript>Inkveil needs JavaScript.</noscript>
     <div id="root"></div>
   </body>

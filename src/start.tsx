@@ -3,6 +3,7 @@ import './configureZod';
 import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { Platform } from 'react-native';
 import { AppProviders } from '@/components/app/AppProviders';
 import { StartupGate } from '@/components/app/StartupGate';
 import { LockGate } from '@/components/lock/LockGate';
@@ -24,6 +25,8 @@ function App() {
 }
 
 export function start(services: AppServices): void {
+  // A browser's page translation would send the text of scans to its vendor.
+  if (Platform.OS === 'web') document.body.translate = false;
   void preventAutoHideAsync();
   useServicesStore.setState({ services });
   registerRootComponent(App);

@@ -1,7 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { messages } from '@/i18n';
+import { enableUnloadWarning } from '@/platform/unloadWarning';
 import { requestConfirmation } from '@/store/confirmationStore';
 
 interface DiscardPrompt {
@@ -30,6 +31,7 @@ export function useDiscardGuard(
   const navigation = useNavigation();
   const isLeavingAllowedRef = useRef(false);
 
+  useEffect(() => (hasUnsavedChanges ? enableUnloadWarning() : undefined), [hasUnsavedChanges]);
   usePreventRemove(hasUnsavedChanges, async ({ data }) => {
     if (!isLeavingAllowedRef.current) {
       if (!(await confirmDiscard(options))) return;

@@ -2,10 +2,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { ExportPlan, RenderedSheet } from '@/core/export';
 import { clamp } from '@/core/math';
+import { waitFor } from '@/core/task';
 import { createExport } from '@/services/export/createExport';
 import { prepareExport, type ExportRequest } from '@/services/export/prepareExport';
 import type { FinishedExport } from '@/services/export/shareScans';
-import { waitFor } from '@/services/export/waitFor';
 import { queryClient } from '@/store/queryClient';
 import { getStorage } from '@/store/servicesStore';
 
@@ -17,7 +17,7 @@ interface PreviewOptions {
   isPaused: boolean;
 }
 
-export interface PreviewFrame {
+export interface PreviewFrame extends Pick<ExportRequest, 'version'> {
   sheet: RenderedSheet;
   sheetCount: number;
   byteCount: number;
@@ -76,12 +76,13 @@ export function useExportPreview(request: ExportRequest, options: PreviewOptions
   const sheet = file?.sheets[sheetIndex] ?? sheetQuery.data?.result.sheets[0];
   if (sheet && sheet !== frame?.sheet) {
     const byteCount = file?.byteCount ?? sheet.jpegBytes.length * sheetCount;
-    setFrame({ sheet, sheetCount, byteCount, isEstimate: !file });
+    setFrame({ sheet, sheetCount, byteCount, isEstimate: !file, version: request.version });
   }
 
   const queries = [planQuery, sheetQuery, fileQuery];
   return {
-    frame,
+    // The last frame stays while the next is rendered, unless it shows the other version.
+    frame: frame?.version === request.version ? frame : undefined,
     isUpdating: queries.some((query) => query.isFetching),
     error: queries.find((query) => query.error)?.error,
     retry: planQuery.refetch,

@@ -59,7 +59,7 @@ export function useShareForm(scanIds: string[], templates: WatermarkTemplate[]) 
       hasWatermark: true,
       purpose: template.lastPurpose,
       recipient: '',
-      hasPassword: false,
+      hasPassword: preferences.hasPassword,
       password: '',
     },
   });

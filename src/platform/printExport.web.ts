@@ -1,7 +1,6 @@
 import { buildPrintHtml, type DeliveryOutcome, type ExportResult } from '@/core/export';
 import type { Size } from '@/core/geometry';
-
-const FRAME_ID = 'print-frame';
+import { PRINT_FRAME_ID } from './temporaryFiles.web';
 
 /** Prints the sheets' images, because mobile browsers cannot print a PDF from a frame. */
 export async function printExport(
@@ -9,9 +8,9 @@ export async function printExport(
   paperSize: Size,
 ): Promise<DeliveryOutcome> {
   // Mobile browsers read the frame after `afterprint`, so it stays until the next print.
-  document.getElementById(FRAME_ID)?.remove();
+  document.getElementById(PRINT_FRAME_ID)?.remove();
   const frame = document.createElement('iframe');
-  frame.id = FRAME_ID;
+  frame.id = PRINT_FRAME_ID;
   frame.style.cssText = 'position: fixed; width: 0; height: 0; visibility: hidden';
   frame.srcdoc = buildPrintHtml(sheets, paperSize);
   await new Promise((resolve) => {

@@ -40,10 +40,13 @@ export async function unlockApp(): Promise<void> {
     useLockStore.setState({ isLocked: false, hasUnlocked: true });
 }
 
+export async function requireVerification(verification: Promise<boolean>): Promise<void> {
+  if (!(await verification)) throw new UserFacingError(messages.lock.notVerified);
+}
+
 /** Verifies the user in both directions. */
 export async function setLockEnabled(storage: AppStorage, lockEnabled: boolean): Promise<void> {
-  const isVerified = await (lockEnabled ? deviceLock.enroll() : deviceLock.authenticate());
-  if (!isVerified) throw new UserFacingError(messages.lock.notVerified);
+  await requireVerification(lockEnabled ? deviceLock.enroll() : deviceLock.authenticate());
   await commitRows(storage, (tx) => updateLockEnabled(tx, lockEnabled));
   useLockSettingsStore.setState({ lockEnabled });
 }

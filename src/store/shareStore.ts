@@ -16,6 +16,7 @@ const useShareStore = createPreferenceStore<StoredPreferences>('share', {
   isIdOnOneSheet: { pdf: true, jpeg: false },
   isSearchable: true,
   hasReference: false,
+  hasPassword: false,
   maxByteCount: null,
 });
 

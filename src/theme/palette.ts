@@ -71,11 +71,11 @@ export const darkPalette: Palette = {
 export const categoryColors: Record<DetectionCategory, string> = {
   face: '#DB2777',
   idNumber: '#DC2626',
-  birthDate: '#D97706',
+  birthDate: '#F59E0B',
   address: '#059669',
   phone: '#0284C7',
   email: '#7C3AED',
-  account: '#0D9488',
+  account: '#854D0E',
   barcode: '#65A30D',
   customWord: '#3E51FB',
   manual: '#64748B',

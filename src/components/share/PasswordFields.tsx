@@ -4,6 +4,7 @@ import { TextInput } from 'react-native-paper';
 import { FormTextField, SwitchRow } from '@/components/ui';
 import { messages } from '@/i18n';
 import type { ShareFormValues } from '@/services/export/shareRequest';
+import { setSharePreferences } from '@/store/shareStore';
 
 const { password } = messages.share.options;
 
@@ -19,6 +20,7 @@ export function PasswordFields() {
         value={hasPassword}
         onChange={(value) => {
           onChange(value);
+          setSharePreferences({ hasPassword: value });
           clearErrors('password');
         }}
       />

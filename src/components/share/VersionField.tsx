@@ -52,7 +52,10 @@ export function VersionField({ subjects }: VersionFieldProps) {
                 message={
                   subjects.length > 1 ? notices.forScan(title, warning.message) : warning.message
                 }
-                action={{ label: notices.redact, onPress: () => router.push(`/scan/${id}/redact`) }}
+                action={{
+                  label: notices.redact,
+                  onPress: () => router.navigate(`/scan/${id}/redact`),
+                }}
               />
             )
           );

@@ -43,7 +43,7 @@ export function WatermarkFields({ templates, template, onSelectTemplate }: Water
           )}
         </View>
         <Switch
-          aria-label={messages.share.watermark}
+          accessibilityLabel={messages.share.watermark}
           value={hasWatermark}
           onValueChange={onChange}
           style={styles.switch}

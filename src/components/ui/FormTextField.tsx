@@ -39,6 +39,10 @@ export function FormTextField<Values extends FieldValues, Output>({
         onChangeText={onChange}
         onBlur={onBlur}
         error={Boolean(error)}
+        // Spelling and autofill services may send what is typed off the device.
+        spellCheck={false}
+        autoComplete="off"
+        importantForAutofill="no"
         outlineStyle={styles.outline}
         style={[!inputProps.multiline && styles.singleLine, { backgroundColor }]}
         {...inputProps}

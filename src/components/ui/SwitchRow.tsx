@@ -22,7 +22,7 @@ export function SwitchRow({ value, onChange, disabled, ...summary }: SwitchRowPr
         <RowSummary {...summary} />
       </Pressable>
       <Switch
-        aria-label={summary.title}
+        accessibilityLabel={summary.title}
         value={value}
         onValueChange={onChange}
         disabled={disabled}

@@ -31,7 +31,7 @@ export function OpacitySlider({ opacity, onChange }: OpacitySliderProps) {
         </AppText>
       </View>
       <Slider
-        aria-label={messages.watermarks.opacity}
+        accessibilityLabel={messages.watermarks.opacity}
         aria-valuenow={convertToPercent(opacity)}
         value={convertToPercent(opacity)}
         minimumValue={convertToPercent(MIN_OPACITY)}

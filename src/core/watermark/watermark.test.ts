@@ -41,6 +41,12 @@ function hasCompleteTile(layout, area) {
 }
 
 describe('layoutWatermark', () => {
+  it('runs diagonally across a page', () => {
+    const degrees = Math.abs((createLayout({}).angle * 180) / Math.PI);
+    expect(degrees).toBeGreaterThan(15);
+    expect(degrees).toBeLessThan(60);
+  });
+
   it('shows the whole sentence at least once on a page of any shape', () => {
     const side = fc.integer({ min: 300, max: 8000 });
     const area = fc.record({ x: fc.nat(500), y: fc.nat(500), w: side, h: side });

@@ -19,6 +19,7 @@ export interface SharePreferences {
   isIdOnOneSheet: Record<ExportFormat, boolean>;
   isSearchable: boolean;
   hasReference: boolean;
+  hasPassword: boolean;
   maxByteCount: number | null;
 }
 
