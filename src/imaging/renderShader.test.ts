@@ -13,8 +13,7 @@ function throwContextError(): never {
 function createLostSurface(width: number, height: number) {
   const surface = Skia.Surface.Make(width, height);
   const canvas = surface.getCanvas();
-  vi.spyOn(canvas, 'drawPaint').mockImplementation(() => {});
-  vi.spyOn(canvas, 'clear').mockImplementation(() => {});
+  vi.spyOn(canvas, 'drawRect').mockImplementation(() => {});
   vi.spyOn(surface, 'getCanvas').mockReturnValue(canvas);
   return surface;
 }

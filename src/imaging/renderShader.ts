@@ -1,7 +1,7 @@
 import { Skia, type SkImage, type SkShader, type SkSurface } from '@shopify/react-native-skia';
 import type { RgbaImage } from '@/core/edges';
 import type { Size } from '@/core/geometry';
-import { runWithDisposalAsync } from './disposal';
+import { runWithDisposal, runWithDisposalAsync } from './disposal';
 import { BYTES_PER_PIXEL, createCpuSurface, createImage, readArea } from './pixels';
 import { fillRect } from './sampling';
 import { yieldToEventLoop } from './yieldToEventLoop';
@@ -10,6 +10,7 @@ import { yieldToEventLoop } from './yieldToEventLoop';
 const MAX_TEXTURE_SIDE = 4096;
 const GPU_BAND_HEIGHT = 512;
 const CPU_BAND_HEIGHT = 128;
+const PROBE_RECT = { x: 0, y: 0, width: 1, height: 1 };
 
 /** Shared by all renders, because each offscreen surface opens a WebGL context in the browser. */
 let gpuSurface: SkSurface | null = null;
@@ -25,10 +26,13 @@ function getGpuSurface(): SkSurface | null {
 /** A lost GPU context reports no error; it only stops changing the pixels that are read back. */
 function isSurfaceWorking(surface: SkSurface): boolean {
   const canvas = surface.getCanvas();
-  return [0, 255].every((level) => {
-    canvas.clear(Skia.Color(`rgb(${level}, 0, 0)`));
-    return readArea(canvas, { width: 1, height: 1 }).data[0] === level;
-  });
+  return [0, 255].every((level) =>
+    runWithDisposal((track) => {
+      const shader = track(Skia.Shader.MakeColor(Skia.Color(`rgb(${level}, 0, 0)`)));
+      fillRect(canvas, PROBE_RECT, shader);
+      return readArea(canvas, PROBE_RECT).data[0] === level;
+    }),
+  );
 }
 
 async function renderInBands(

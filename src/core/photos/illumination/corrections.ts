@@ -32,7 +32,8 @@ const LIT_PERCENTILE = 0.7;
 const SHADED_PERCENTILE = 0.04;
 /** Artwork varies in brightness by this ratio without any shadow. */
 const ARTWORK_TOLERANCE = 0.94;
-const ARTWORK_TARGET_LEVEL = 215;
+const HIGHLIGHT_PERCENTILE = 0.97;
+const HIGHLIGHT_TARGET_LEVEL = 240;
 const MAX_EXPOSURE_GAIN = 1.5;
 const MAX_TOTAL_GAIN = 2.8;
 
@@ -88,7 +89,8 @@ export function createArtworkCorrection(background: Plane[]): Illumination {
   const litLevel = Math.max(1, ARTWORK_TOLERANCE * getPercentile(brightness, LIT_PERCENTILE));
   // A shadow crosses the border, so whatever is darker than all of the border is a portrait.
   const shadowLevel = getPercentile(brightness, SHADED_PERCENTILE, createBorderMask(brightness, 1));
-  const exposureGain = clamp(ARTWORK_TARGET_LEVEL / litLevel, 1, MAX_EXPOSURE_GAIN);
+  const highlightLevel = getPercentile(brightness, HIGHLIGHT_PERCENTILE);
+  const exposureGain = clamp(HIGHLIGHT_TARGET_LEVEL / highlightLevel, 1, MAX_EXPOSURE_GAIN);
   const shading = mapPlane(brightness, (value) => {
     const shadowGain = litLevel / clamp(value, shadowLevel, litLevel);
     return 255 / Math.min(MAX_TOTAL_GAIN, exposureGain * shadowGain);
