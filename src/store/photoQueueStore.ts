@@ -14,7 +14,7 @@ import { refetchDraft } from './draftQuery';
 import { getStorage } from './servicesStore';
 
 /** The captured and picked photos of one draft that are not pages yet. */
-export interface PhotoQueue {
+interface PhotoQueue {
   photos: DraftPhoto[];
   /** Photos that have left the queue since it was last empty. */
   completedCount: number;

@@ -167,11 +167,10 @@ test.describe('with camera access denied', () => {
     await expect(getButton(page, 'Import from Photos')).toBeVisible();
   });
 
-  test('Retry starts the camera once access is granted', async ({ page, context }) => {
+  test('the camera starts as soon as access is granted', async ({ page, context }) => {
     await startCamera(page, 'receipt', []);
     await expect(getVisibleText(page, 'Camera access is off')).toBeVisible();
     await context.grantPermissions(['camera']);
-    await pressButton(page, 'Retry');
     await expect(getButton(page, 'Take photo')).toBeEnabled();
   });
 });

@@ -1,10 +1,9 @@
-import { useEffect } from 'react';
 import { PhotoQueueErrors } from '@/components/review/PhotoQueueErrors';
 import { Button, EmptyState, ScrollContent } from '@/components/ui';
 import type { CaptureFlow } from '@/hooks/useCaptureFlow';
 import { messages } from '@/i18n';
 import type { CameraProblem } from '@/platform/camera.types';
-import { addCameraGrantListener, openCameraSettings } from '@/platform/cameraPermission';
+import { openCameraSettings } from '@/platform/cameraPermission';
 import { showErrorToast } from '@/store/toastStore';
 import { CaptureHeader } from './CaptureHeader';
 import { FinishButton } from './FinishButton';
@@ -18,8 +17,6 @@ interface CameraFallbackProps {
 /** Replaces the viewfinder when the camera cannot be used, and offers import instead. */
 export function CameraFallback({ problem, flow, onRetry }: CameraFallbackProps) {
   const isDenied = problem === 'denied';
-  useEffect(() => addCameraGrantListener(onRetry), [onRetry]);
-
   return (
     <>
       <CaptureHeader flow={flow}>

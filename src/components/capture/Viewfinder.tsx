@@ -75,7 +75,11 @@ export function Viewfinder({ flow, onProblem }: ViewfinderProps) {
         {isCapturing && (
           <View style={[StyleSheet.absoluteFill, { backgroundColor: palette.viewerScrim }]} />
         )}
-        <CaptureHint status={track.status} side={flow.side} isAutoCaptureOn={isAutoCaptureOn} />
+        <CaptureHint
+          status={isCapturing ? 'due' : track.status}
+          side={flow.side}
+          isAutoCaptureOn={isAutoCaptureOn}
+        />
         <View style={styles.errors}>
           <PhotoQueueErrors draftId={flow.draft.id} />
         </View>

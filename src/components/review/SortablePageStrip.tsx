@@ -142,7 +142,7 @@ function Slot({ index, isDragged, blocksScrolling, children }: SlotProps) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexShrink: 1, height: STRIP_HEIGHT },
+  strip: { flexShrink: 1, height: STRIP_HEIGHT, zIndex: 1 },
   slot: {
     position: 'absolute',
     left: 0,

@@ -7,7 +7,7 @@ import { isSamePage, type PageSignature } from './pageSignature';
 export type TrackingStatus =
   'searching' | 'outOfFrame' | 'tooSmall' | 'blurred' | 'captured' | 'found' | 'steady' | 'due';
 
-export interface PageTrack {
+interface PageTrack {
   status: TrackingStatus;
   /** The latest accepted observation, with its corners smoothed for display. */
   page: PageObservation | null;
@@ -17,7 +17,7 @@ export interface PageTrack {
   outlierCount: number;
 }
 
-export interface TrackedFrame {
+interface TrackedFrame {
   page: PageObservation | null;
   timeMs: number;
   /** Pages that must not be captured again. */
