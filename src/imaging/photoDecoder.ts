@@ -12,6 +12,9 @@ import {
 } from './toolkit';
 import type { DecodedPhoto } from './types';
 
+/** expo-image-manipulator decodes at full size, which takes 260 MB at this limit. */
+export const MAX_PHOTO_MEGAPIXELS = 65;
+
 /** Android resizes without averaging, so Skia does the last part of a frame's reduction. */
 const FRAME_OVERSAMPLING = 3;
 

@@ -8,6 +8,8 @@ import type { DecodedPhoto } from './types';
 // In the browser, expo-image-manipulator resizes in a JavaScript loop and encodes a full-size PNG
 // for every result, both on the main thread. The codec worker does its job instead.
 
+export const MAX_PHOTO_MEGAPIXELS = 200;
+
 export async function decodePhoto(file: PhotoFile): Promise<DecodedPhoto> {
   const pixels = await codecWorker.run((codec) => codec.decodePhoto(file));
   if (!pixels) throw new Error(`Decoding failed for a photo of format ${file.format}`);

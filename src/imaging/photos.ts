@@ -1,6 +1,6 @@
 // Everything that photo processing needs, as one lazily loaded module.
 export { inspectPhoto } from '@/core/photos/inspectPhoto';
-export { decodeFrame, decodePhoto } from './photoDecoder';
+export { decodeFrame, decodePhoto, MAX_PHOTO_MEGAPIXELS } from './photoDecoder';
 export {
   findPhotoCorners,
   processPhoto,

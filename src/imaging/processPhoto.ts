@@ -8,12 +8,12 @@ import {
   type QualityIssue,
   type RenderedPage,
 } from '@/core/photos';
+import { waitFor } from '@/core/task';
 import type { PageRegion } from './pageShader';
 import { analyzePage, renderAnalyzedPage, type PageAppearance } from './renderPage';
 import { createPixelSource, sampleQuad } from './sampling';
 import { loadImage, runWithDisposalAsync } from './toolkit';
 import type { DecodedPhoto } from './types';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 const DEFAULT_APPEARANCE: PageAppearance = { shadowRemoved: true, filter: 'color' };
 
@@ -50,7 +50,7 @@ export async function extractPage(
 ): Promise<Omit<ImportedPhoto, 'original'>> {
   onStep?.('edges');
   const corners = (detectEdges ? findPageCorners(createPixelSource(photo)) : null) ?? FULL_FRAME;
-  await yieldToEventLoop();
+  await waitFor(0);
   onStep?.('render');
   const analyzedPage = analyzePage(photo, corners, mode);
   return {

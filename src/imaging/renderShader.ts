@@ -1,10 +1,10 @@
 import { Skia, type SkImage, type SkShader, type SkSurface } from '@shopify/react-native-skia';
 import type { RgbaImage } from '@/core/edges';
 import type { Size } from '@/core/geometry';
+import { waitFor } from '@/core/task';
 import { runWithDisposal, runWithDisposalAsync } from './disposal';
 import { BYTES_PER_PIXEL, createCpuSurface, createImage, readArea } from './pixels';
 import { fillRect } from './sampling';
-import { yieldToEventLoop } from './yieldToEventLoop';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
 const MAX_TEXTURE_SIDE = 4096;
@@ -43,7 +43,7 @@ async function renderInBands(
   const canvas = surface.getCanvas();
   const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
   for (let top = 0; top < height; top += surface.height()) {
-    await yieldToEventLoop();
+    await waitFor(0);
     const bandSize = { width, height: Math.min(surface.height(), height - top) };
     canvas.save();
     canvas.translate(0, -top);

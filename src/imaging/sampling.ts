@@ -76,6 +76,19 @@ export function fillRect(canvas: SkCanvas, rect: SkRect, shader: SkShader): void
   });
 }
 
+function drawAffineTile(
+  canvas: SkCanvas,
+  image: SkImage,
+  outputToImage: Homography,
+  tile: SkRect,
+): void {
+  const center: Point = [tile.x + tile.width / 2, tile.y + tile.height / 2];
+  const tileToImage = linearizeHomography(outputToImage, center);
+  runWithDisposal((track) =>
+    fillRect(canvas, tile, track(createImageShader(image, tileToImage, MipmapMode.Nearest))),
+  );
+}
+
 /** Resamples `quad` of `image` to a small array, averaging when it scales down. */
 export function sampleQuad(image: SkImage, quad: Quad, outputSize: Size): RgbaImage {
   const outputToImage = createOutputToImage(image, quad, outputSize);
@@ -86,9 +99,7 @@ export function sampleQuad(image: SkImage, quad: Quad, outputSize: Size): RgbaIm
       for (let x = 0; x < outputSize.width; x += AFFINE_TILE_SIDE) {
         const width = Math.min(AFFINE_TILE_SIDE, outputSize.width - x);
         const height = Math.min(AFFINE_TILE_SIDE, outputSize.height - y);
-        const tileToImage = linearizeHomography(outputToImage, [x + width / 2, y + height / 2]);
-        const shader = track(createImageShader(image, tileToImage, MipmapMode.Nearest));
-        fillRect(canvas, { x, y, width, height }, shader);
+        drawAffineTile(canvas, image, outputToImage, { x, y, width, height });
       }
     }
     return readArea(canvas, outputSize);

@@ -9,13 +9,15 @@ import {
 } from '../../../test/helpers/photoFiles';
 import { inspectPhoto } from './inspectPhoto';
 
+const inspectBytes = (bytes: Uint8Array) => inspectPhoto(bytes, 200);
+
 describe.each([...FORMAT_PHOTOS, HEIC_PHOTO])('inspectPhoto on $name', ({ createBytes }) => {
   it('accepts the whole file', async () => {
-    expect(inspectPhoto(await createBytes())).toHaveProperty('format');
+    expect(inspectBytes(await createBytes())).toHaveProperty('format');
   });
 
   it('detects truncation', async () => {
-    expect(inspectPhoto(truncateBytes(await createBytes()))).toEqual({ problem: 'truncated' });
+    expect(inspectBytes(truncateBytes(await createBytes()))).toEqual({ problem: 'truncated' });
   });
 
   it('never throws on a corrupted prefix', async () => {
@@ -24,7 +26,7 @@ describe.each([...FORMAT_PHOTOS, HEIC_PHOTO])('inspectPhoto on $name', ({ create
       fc.property(fc.nat(bytes.length), fc.nat(400), fc.nat(255), (length, index, value) => {
         const prefix = Uint8Array.from(bytes.subarray(0, length));
         prefix[index] = value;
-        inspectPhoto(prefix);
+        inspectBytes(prefix);
       }),
       { seed: 1, numRuns: 300 },
     );
@@ -35,7 +37,7 @@ describe('inspectPhoto', () => {
   it('accepts a motion photo, whose video follows the JPEG', async () => {
     const bytes = Buffer.concat([await drawMarkers().jpeg().toBuffer(), Buffer.alloc(5000, 0xd9)]);
 
-    expect(inspectPhoto(bytes)).toEqual({ format: 'jpg' });
+    expect(inspectBytes(bytes)).toEqual({ format: 'jpg' });
   });
 
   it('ignores the end marker of an embedded thumbnail', async () => {
@@ -43,11 +45,11 @@ describe('inspectPhoto', () => {
     const thumbnailSegment = Buffer.from([0xff, 0xe1, 0, 6, 0xff, 0xd8, 0xff, 0xd9]);
     const bytes = Buffer.concat([jpeg.subarray(0, 2), thumbnailSegment, jpeg.subarray(2)]);
 
-    expect(inspectPhoto(truncateBytes(bytes))).toEqual({ problem: 'truncated' });
+    expect(inspectBytes(truncateBytes(bytes))).toEqual({ problem: 'truncated' });
   });
 
   it('rejects SVG, which can refer to other files', () => {
-    expect(inspectPhoto(Buffer.from('<svg width="9" height="9"></svg>'))).toEqual({
+    expect(inspectBytes(Buffer.from('<svg width="9" height="9"></svg>'))).toEqual({
       problem: 'unsupported',
     });
   });
@@ -56,6 +58,6 @@ describe('inspectPhoto', () => {
     [10_000, { format: 'png' }],
     [10_001, { problem: 'tooLarge' }],
   ])('applies the 200 megapixel limit to 20000 × %d', async (height, expected) => {
-    expect(inspectPhoto(await createPngWithHeaderSize(20_000, height))).toEqual(expected);
+    expect(inspectBytes(await createPngWithHeaderSize(20_000, height))).toEqual(expected);
   });
 });

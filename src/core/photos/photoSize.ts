@@ -1,7 +1,6 @@
 import { limitSize, scaleSize, type Size } from '../geometry';
 import { clamp } from '../math';
 
-export const MAX_PHOTO_MEGAPIXELS = 200;
 export const ORIGINAL_JPEG_QUALITY = 92;
 
 /** Keeps a 12 MP photo whole. */

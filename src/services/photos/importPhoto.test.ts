@@ -47,7 +47,7 @@ describe('importPhoto', () => {
 
   it.each(INVALID_PHOTOS)('names $name in its error', async ({ name, problem, createBytes }) => {
     await expect(importBytes(await createBytes(), { name })).rejects.toEqual(
-      new UserFacingError(messages.photos[problem](name)),
+      new UserFacingError(messages.photos[problem](name, 65)),
     );
   });
 

@@ -20,14 +20,17 @@ export function importPhoto(
     if (isStorageFullError(cause)) throw cause;
     throw new UserFacingError(messages.photos.unreadable(name), { cause });
   }
-  return queuePhotoTask(async ({ inspectPhoto, decodePhoto, processPhoto }) => {
-    const bytes = await readLocalUri(uri).catch(throwUnreadable);
-    const inspection = inspectPhoto(bytes);
-    if ('problem' in inspection)
-      throw new UserFacingError(messages.photos[inspection.problem](name));
-    const photo = await decodePhoto({ uri, bytes, ...inspection }).catch(throwUnreadable);
-    return processPhoto(photo, options);
-  });
+  return queuePhotoTask(
+    async ({ inspectPhoto, decodePhoto, processPhoto, MAX_PHOTO_MEGAPIXELS }) => {
+      const bytes = await readLocalUri(uri).catch(throwUnreadable);
+      const inspection = inspectPhoto(bytes, MAX_PHOTO_MEGAPIXELS);
+      if ('problem' in inspection) {
+        throw new UserFacingError(messages.photos[inspection.problem](name, MAX_PHOTO_MEGAPIXELS));
+      }
+      const photo = await decodePhoto({ uri, bytes, ...inspection }).catch(throwUnreadable);
+      return processPhoto(photo, options);
+    },
+  );
 }
 
 let warmUp: Promise<void> | undefined;
