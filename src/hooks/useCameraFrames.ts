@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent } from 'react';
 import { AppState } from 'react-native';
+import { waitFor } from '@/core/task';
 import type { CameraDevice } from '@/platform/camera.types';
 import { observeCameraFrame, type FrameObservation } from '@/services/drafts';
 
@@ -21,7 +22,7 @@ export function useCameraFrames(
         const isInBackground = AppState.currentState === 'background';
         const frame = isInBackground ? null : await observeCameraFrame(device).catch(() => null);
         if (!isStopped) handleFrame(frame);
-        await new Promise((resolve) => setTimeout(resolve, POLL_DELAY_MS));
+        await waitFor(POLL_DELAY_MS);
       }
     }
     if (camera) void pollFrames(camera);

@@ -50,6 +50,7 @@ export function useCaptureFlow({ draft, replacedPageId, isOpenedFromReview }: Ca
       if (remainingCount <= 1) openReview();
     },
     addPickedPhotos() {
+      if (photoImport.isPending) return;
       photoImport.mutate({ replacedPageId: replacedPage?.id }, { onSuccess: handlePhotosPicked });
     },
     async skipBackSide() {

@@ -17,8 +17,13 @@ export function useSaveDraft(draft: Draft, isBackSideSkipped: boolean) {
 
   return useStorageMutation(async (storage) => {
     await processPhotoQueue(draft.id);
-    if (getPhotoQueue(draft.id).isStorageFull) {
-      throw new UserFacingError(messages.common.errors.storageFull);
+    const { pauseReason, photos } = getPhotoQueue(draft.id);
+    if (pauseReason) {
+      throw new UserFacingError(
+        pauseReason === 'storageFull'
+          ? messages.common.errors.storageFull
+          : messages.review.queue.failed(photos[0].source.name),
+      );
     }
     if (skipBackSide && !isBackSideSkipped && !(await confirmSkipBackSide())) return;
 

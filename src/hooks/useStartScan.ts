@@ -19,10 +19,13 @@ export function useStartScan() {
     router.navigate({ pathname: '/review', params: { draftId } });
   });
 
+  const isStarting = capture.isPending || photoImport.isPending;
   return {
     startCapture(mode: ScanMode) {
-      if (!capture.isPending) capture.mutate(mode);
+      if (!isStarting) capture.mutate(mode);
     },
-    startImport: (mode: ScanMode) => photoImport.mutate(mode),
+    startImport(mode: ScanMode) {
+      if (!isStarting) photoImport.mutate(mode);
+    },
   };
 }

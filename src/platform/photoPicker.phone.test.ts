@@ -1,4 +1,5 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { pickPhotos } from './photoPicker';
 
 jest.mock('expo-image-picker', () => ({
@@ -14,6 +15,13 @@ it('asks for an ordered selection of at most maxCount photos', async () => {
       selectionLimit: 2,
       orderedSelection: true,
     }),
+  );
+});
+
+it('stays within the limit of the Android picker', async () => {
+  await pickPhotos(200);
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ selectionLimit: Platform.select({ android: 100, ios: 200 }) }),
   );
 });
 

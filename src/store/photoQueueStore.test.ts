@@ -6,6 +6,7 @@ import { createPhotoSource, getSmallPhoto } from '../../test/helpers/seedDraft';
 import { createTestStorage } from '../../test/helpers/storage';
 import {
   cancelPhotoQueue,
+  discardFailedPhoto,
   enqueueCameraPhoto,
   restorePhotoQueue,
   enqueuePickedPhotos,
@@ -100,6 +101,27 @@ describe('a camera photo', () => {
   });
 });
 
+describe('when a camera photo cannot be processed', () => {
+  beforeEach(async () => {
+    await enqueueCameraPhoto(draftId, sources[0]);
+    storage.faults.failWrite(0, new Error('EIO'));
+    enqueuePickedPhotos(draftId, [sources[1]]);
+    await waitUntilIdle();
+  });
+
+  it('keeps the photo for a retry', async () => {
+    expect(getPhotoQueue(draftId).pauseReason).toBe('failure');
+    await processPhotoQueue(draftId);
+    expect(await countPages()).toBe(2);
+  });
+
+  it('continues with the rest once the photo is discarded', async () => {
+    discardFailedPhoto(draftId);
+    await waitUntilIdle();
+    expect(await countPages()).toBe(1);
+  });
+});
+
 describe('when storage is full', () => {
   beforeEach(async () => {
     storage.faults.failWrite(0);
@@ -108,7 +130,7 @@ describe('when storage is full', () => {
   });
 
   it('pauses and keeps the photos', () => {
-    expect(getPhotoQueue(draftId).isStorageFull).toBe(true);
+    expect(getPhotoQueue(draftId).pauseReason).toBe('storageFull');
     expect(countTemporaryFiles()).toBe(2);
   });
 

@@ -20,8 +20,8 @@ interface PhotoQueue {
   completedCount: number;
   /** One message for each photo that could not become a page. */
   rejections: string[];
-  /** The queue is paused, and keeps its temporary files, until `processPhotoQueue` is called. */
-  isStorageFull: boolean;
+  /** A paused queue keeps its photos until `processPhotoQueue` is called. */
+  pauseReason: 'storageFull' | 'failure' | null;
   /** Set while the queue is being processed. */
   controller: AbortController | null;
 }
@@ -30,7 +30,7 @@ const EMPTY_QUEUE: PhotoQueue = {
   photos: [],
   completedCount: 0,
   rejections: [],
-  isStorageFull: false,
+  pauseReason: null,
   controller: null,
 };
 
@@ -64,6 +64,21 @@ function dequeuePhoto(photo: DraftPhoto, rejection?: string): void {
   });
 }
 
+function handlePhotoFailure(photo: DraftPhoto, error: unknown): void {
+  const isBadFile = error instanceof UserFacingError;
+  if (!isBadFile && isStorageFullError(error)) {
+    updateQueue(photo.draftId, { pauseReason: 'storageFull' });
+  } else if (photo.isFromCamera) {
+    // This is the only copy, so only the user may drop it.
+    updateQueue(photo.draftId, { pauseReason: 'failure' });
+  } else {
+    dequeuePhoto(
+      photo,
+      isBadFile ? error.message : messages.review.queue.failed(photo.source.name),
+    );
+  }
+}
+
 async function processPhoto(photo: DraftPhoto, signal: AbortSignal): Promise<void> {
   try {
     await addDraftPhoto(getStorage(), photo, { signal });
@@ -71,10 +86,7 @@ async function processPhoto(photo: DraftPhoto, signal: AbortSignal): Promise<voi
     await refetchDraft();
     if (!signal.aborted) dequeuePhoto(photo);
   } catch (error) {
-    if (signal.aborted) return;
-    if (error instanceof UserFacingError) dequeuePhoto(photo, error.message);
-    else if (isStorageFullError(error)) updateQueue(photo.draftId, { isStorageFull: true });
-    else dequeuePhoto(photo, messages.review.queue.failed(photo.source.name));
+    if (!signal.aborted) handlePhotoFailure(photo, error);
   }
 }
 
@@ -82,10 +94,10 @@ async function processPhoto(photo: DraftPhoto, signal: AbortSignal): Promise<voi
 export async function processPhotoQueue(draftId: string): Promise<void> {
   if (getPhotoQueue(draftId).controller) return;
   const controller = new AbortController();
-  updateQueue(draftId, { controller, isStorageFull: false });
+  updateQueue(draftId, { controller, pauseReason: null });
 
   let queue = getPhotoQueue(draftId);
-  while (queue.photos.length > 0 && !queue.isStorageFull) {
+  while (queue.photos.length > 0 && !queue.pauseReason) {
     await processPhoto(queue.photos[0], controller.signal);
     if (controller.signal.aborted) return;
     queue = getPhotoQueue(draftId);
@@ -118,7 +130,7 @@ export async function enqueueCameraPhoto(
   source: PhotoSource,
   replacedPageId?: string,
 ): Promise<void> {
-  const photo = { draftId, pageId: randomUUID(), source, replacedPageId };
+  const photo = { draftId, pageId: randomUUID(), source, replacedPageId, isFromCamera: true };
   appendPhotos(draftId, [await storeDraftPhoto(getStorage(), photo).catch(() => photo)]);
 }
 
@@ -135,6 +147,14 @@ export function cancelPhotoQueue(draftId: string): void {
   controller?.abort();
   photos.forEach(releasePhoto);
   updateQueue(draftId, { ...EMPTY_QUEUE, rejections });
+}
+
+/** Drops the photo that paused the queue, and continues with the rest. */
+export function discardFailedPhoto(draftId: string): void {
+  const { photos, pauseReason } = getPhotoQueue(draftId);
+  if (pauseReason !== 'failure') return;
+  dequeuePhoto(photos[0]);
+  void processPhotoQueue(draftId);
 }
 
 export function dismissRejections(draftId: string): void {

@@ -33,7 +33,7 @@ export function CaptureHeader({ flow, children }: CaptureHeaderProps) {
             {flow.isRetake ? messages.review.retakePage : messages.common.modes[mode]}
           </AppText>
           {isMultiPageMode(mode) && !flow.isRetake && (
-            <AppText aria-live="polite" variant="bodySmall" color="onViewer">
+            <AppText accessibilityLiveRegion="polite" variant="bodySmall" color="onViewer">
               {messages.common.pageCount(flow.pageCount)}
             </AppText>
           )}

@@ -21,7 +21,7 @@ export function CaptureHint(props: CaptureHintProps) {
   const backgroundColor = usePalette().viewerScrim;
   return (
     <View style={[styles.hint, { backgroundColor }]}>
-      <AppText aria-live="polite" variant="labelLarge" color="onViewer" centered>
+      <AppText accessibilityLiveRegion="polite" variant="labelLarge" color="onViewer" centered>
         {getHint(props)}
       </AppText>
     </View>

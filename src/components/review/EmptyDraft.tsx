@@ -12,7 +12,7 @@ interface EmptyDraftProps {
 
 /** Fills the page area while the draft has no stored page. */
 export function EmptyDraft({ draftId, onAddPage }: EmptyDraftProps) {
-  const { photos, isStorageFull } = usePhotoQueue(draftId);
+  const { photos, pauseReason } = usePhotoQueue(draftId);
   if (photos.length === 0) {
     return (
       <ScrollContent>
@@ -24,7 +24,7 @@ export function EmptyDraft({ draftId, onAddPage }: EmptyDraftProps) {
       </ScrollContent>
     );
   }
-  if (!isStorageFull) return <LoadingState />;
+  if (!pauseReason) return <LoadingState />;
   const { uri, name } = photos[0].source;
   return (
     <Image

@@ -20,7 +20,7 @@ export function PageActionRow({
   onDelete,
 }: PageActionRowProps) {
   const isBeingRetaken = usePhotoQueue(page.draftId).photos.some(
-    ({ pageId }) => pageId === page.id,
+    ({ replacedPageId }) => replacedPageId === page.id,
   );
   const params = { draftId: page.draftId, pageId: page.id };
   const openCrop = () => router.navigate({ pathname: '/review/crop', params });

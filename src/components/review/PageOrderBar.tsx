@@ -27,7 +27,7 @@ export function PageOrderBar({ index, pageCount, onMove }: PageOrderBarProps) {
         onPress={() => onMove(index - 1)}
       />
       <AppText
-        aria-live="polite"
+        accessibilityLiveRegion="polite"
         variant="bodySmall"
         color="onViewer"
         centered

@@ -1,7 +1,8 @@
 import { Button, Notice } from '@/components/ui';
+import { confirmCancelPhotoQueue } from '@/hooks/confirmCancelPhotoQueue';
 import { messages } from '@/i18n';
 import {
-  cancelPhotoQueue,
+  discardFailedPhoto,
   dismissRejections,
   processPhotoQueue,
   usePhotoQueue,
@@ -11,22 +12,28 @@ interface PhotoQueueErrorsProps {
   draftId: string;
 }
 
-/** Reports photos that are waiting for free storage, and files that could not be used. */
+/** Reports a paused queue, and files that could not be used. */
 export function PhotoQueueErrors({ draftId }: PhotoQueueErrorsProps) {
-  const { photos, rejections, isStorageFull } = usePhotoQueue(draftId);
+  const { photos, rejections, pauseReason } = usePhotoQueue(draftId);
   const text = messages.review.queue;
+  const retryAction = { label: messages.common.retry, onPress: () => processPhotoQueue(draftId) };
   return (
     <>
-      {isStorageFull && (
-        <Notice
-          tone="danger"
-          message={text.storageFull(photos.length)}
-          action={{ label: messages.common.retry, onPress: () => processPhotoQueue(draftId) }}
-        >
+      {pauseReason === 'storageFull' && (
+        <Notice tone="danger" message={text.storageFull(photos.length)} action={retryAction}>
           <Button
             label={text.discardWaiting(photos.length)}
             variant="neutral"
-            onPress={() => cancelPhotoQueue(draftId)}
+            onPress={() => confirmCancelPhotoQueue(draftId)}
+          />
+        </Notice>
+      )}
+      {pauseReason === 'failure' && (
+        <Notice tone="danger" message={text.failed(photos[0].source.name)} action={retryAction}>
+          <Button
+            label={text.discardWaiting(1)}
+            variant="neutral"
+            onPress={() => discardFailedPhoto(draftId)}
           />
         </Notice>
       )}

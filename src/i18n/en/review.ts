@@ -46,6 +46,10 @@ export const review = {
         : `Preparing photo ${formatNumber(completed + 1)} of ${formatNumber(total)}`,
     failed: (name: string) => `“${name}” could not be added.`,
     dismiss: 'Dismiss',
+    discardPrompt: {
+      title: 'Discard the waiting photos?',
+      message: 'Photos from the camera are not kept anywhere else.',
+    },
     storageFull: (count: number) =>
       `Storage is full, so ${formatCount(count, 'photo is', 'photos are')} waiting. Keep Inkveil open, free some space, then retry.`,
     discardWaiting: (count: number) => `Discard ${formatCount(count, 'photo', 'photos')}`,

@@ -16,6 +16,7 @@ export interface DraftPhoto {
   source: PhotoSource;
   /** The page that this photo retakes. Without it, the new page is appended. */
   replacedPageId?: string;
+  isFromCamera?: boolean;
   /** True when `source` is in private storage; otherwise it is a temporary file. */
   isStored?: boolean;
 }

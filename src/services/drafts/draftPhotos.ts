@@ -15,7 +15,14 @@ async function resolveStoredPhoto(
   { draftId, pageId, path, name, replacedPageId }: DraftPhotoRow,
 ): Promise<DraftPhoto> {
   const source = { uri: await storage.files.getUri(path), name };
-  return { draftId, pageId, source, replacedPageId: replacedPageId ?? undefined, isStored: true };
+  return {
+    draftId,
+    pageId,
+    source,
+    replacedPageId: replacedPageId ?? undefined,
+    isFromCamera: true,
+    isStored: true,
+  };
 }
 
 /** Moves a camera photo into private storage, where it survives the app being killed. */
