@@ -27,6 +27,34 @@ const MONTH_NAMES = String.raw`(?:\d{1,2} ?[月월] ?/? ?)?(${MONTH_WORD}(?:\.? 
 const ERA = Object.keys(ERA_OFFSETS).join('|');
 const ABBREVIATION_LENGTH = 3;
 
+const DIGIT_BY_LOOKALIKE: Record<string, string> = {
+  O: '0',
+  I: '1',
+  l: '1',
+  Z: '2',
+  S: '5',
+  G: '6',
+  B: '8',
+};
+const LOOKALIKES = Object.keys(DIGIT_BY_LOOKALIKE).join('');
+const LOOKALIKE = new RegExp(`[${LOOKALIKES}]`, 'g');
+const MISREAD_DIGIT = String.raw`[\d${LOOKALIKES}]`;
+// A full year, after its day and month if they are numbers.
+const MISREAD_DATE = new RegExp(
+  String.raw`\b(?:${MISREAD_DIGIT}{2}${SEPARATOR}){0,2}[12IlZ]${MISREAD_DIGIT}{3}\b`,
+  'g',
+);
+const MAX_LOOKALIKE_SHARE = 0.25;
+
+/** "1Z.0B.1964". Keeps the length of `text`. */
+function restoreDigits(text: string): string {
+  return text.replace(MISREAD_DATE, (date) => {
+    const lookalikeCount = date.match(LOOKALIKE)?.length ?? 0;
+    if (lookalikeCount > MAX_LOOKALIKE_SHARE * date.length) return date;
+    return date.replace(LOOKALIKE, (letter) => DIGIT_BY_LOOKALIKE[letter]);
+  });
+}
+
 function createDate(year: string, month: string | number, day: string): CalendarDate {
   return { year: parseYear(year), month: Number(month), day: Number(day) };
 }
@@ -104,7 +132,7 @@ const DATE_FORMATS = [
 
 /** Finds dates in any field order and month language, sorted by position. */
 export function findDates(text: string): DateMatch[] {
-  const foldedText = foldCharacters(text);
+  const foldedText = foldCharacters(restoreDigits(text));
   const matches = DATE_FORMATS.flatMap(({ pattern, getCandidates }) =>
     Array.from(foldedText.matchAll(pattern), (match) => ({
       ...getMatchSpan(match),

@@ -5,6 +5,7 @@ import { foldCharacters } from '../text/foldCharacters';
 import { removeOverlaps } from '../text/spans';
 import { isIdentityText } from './isIdentityText';
 import { findLabels } from './labels/findLabels';
+import { findGarbledAddressCaptions } from './labels/garbledCaptions';
 import { DATE_LABEL_KINDS, NUMBER_LABEL_KINDS, type LabelKind } from './labels/labelKinds';
 import { createLabelLookup } from './labels/labelLookup';
 import { findNumberedFields } from './labels/numberedFields';
@@ -13,6 +14,7 @@ import { findMrzLines } from './mrz/findMrzLines';
 import { readMrzValues } from './mrz/readMrzValues';
 import { maskSpans } from './text/maskSpans';
 import { findQuantities } from './text/quantities';
+import { repairDigits } from './text/repairDigits';
 import type { AnalyzedText } from './types';
 
 interface PageContext {
@@ -22,7 +24,7 @@ interface PageContext {
 }
 
 export function analyzeText(sourceText: string, context: PageContext = {}): AnalyzedText {
-  const text = normalizeSigns(sourceText);
+  const text = repairDigits(normalizeSigns(sourceText));
   const foldedText = foldCharacters(text);
   const dates = findDates(text);
   const quantities = findQuantities(foldedText);
@@ -31,6 +33,7 @@ export function analyzeText(sourceText: string, context: PageContext = {}): Anal
   const identityLabels = removeOverlaps([
     ...wordLabels,
     ...findNumberedFields(maskSpans(foldedText, dates)),
+    ...findGarbledAddressCaptions(text, foldedText),
   ]);
   const isIdentityDocument =
     context.mode === 'id' ||
@@ -50,6 +53,7 @@ export function analyzeText(sourceText: string, context: PageContext = {}): Anal
     quantities,
     mrzLines,
     mrzValues: readMrzValues(mrzLines),
+    layout: context.layout,
     isIdentityDocument,
     isReceipt: context.mode === 'receipt',
     findDateLabels: createLookup(DATE_LABEL_KINDS),

@@ -3,6 +3,7 @@ import type { DetectionCategory } from '../model';
 import type { TextSpan } from '../text/spans';
 import type { Label } from './labels/labelKinds';
 import type { LabelLookup } from './labels/labelLookup';
+import type { PageLayout } from './layout/pageLayout';
 import type { MrzLine } from './mrz/findMrzLines';
 import type { MrzValues } from './mrz/readMrzValues';
 
@@ -21,6 +22,8 @@ export interface AnalyzedText {
   quantities: TextSpan[];
   mrzLines: MrzLine[];
   mrzValues: MrzValues;
+  /** Absent for plain text. */
+  layout?: PageLayout;
   isIdentityDocument: boolean;
   isReceipt: boolean;
   findDateLabels: LabelLookup;

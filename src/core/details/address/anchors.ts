@@ -1,9 +1,10 @@
 import { getSpanText } from '../../text/spans';
 import { createTermPattern } from '../../text/vocabulary';
+import { getLineContext, isRunningText } from '../text/lineContext';
 import type { AnalyzedText } from '../types';
-import { ADDRESSEE_PREFIXES } from '../vocabulary/commonWords';
-import { isLocality, type AddressSegment } from './features';
-import { isAmbiguousStreetType } from './tokens';
+import { ADDRESSEE_PREFIXES, PLACE_PREPOSITIONS } from '../vocabulary/commonWords';
+import { isLocality, isNumberedNoun, isProperName, type AddressSegment } from './features';
+import { isAmbiguousStreetType, type Token } from './tokens';
 
 /** The segment at `index` of `block`, which is a run of linked segments. */
 interface Candidate {
@@ -19,11 +20,17 @@ interface Candidate {
 
 type AnchorRule = (candidate: Candidate) => boolean;
 
-const LOOKBEHIND_LENGTH = 30;
+const CONTEXT_LENGTH = 30;
 const FOLLOWING_SEGMENT_COUNT = 3;
+const MIN_NAME_COUNT = 2;
 
-const PLACE_PREPOSITION = /\b(?:at|on|onto|to|in|from|of|near|along|opposite|behind) $/;
-const STREET_PREPOSITION = /\b(?:at|on|onto|near|opposite|outside|(?:side|front|back) of) $/;
+const PLACE_PREPOSITION = new RegExp(
+  String.raw`\b(?:${createTermPattern(PLACE_PREPOSITIONS)}|of) $`,
+);
+const STREET_PREPOSITION = new RegExp(String.raw`\b${createTermPattern(PLACE_PREPOSITIONS)} $`);
+// On a statement, a name and a number are a shop and its branch.
+const PAYEE_PREFIX = /\b(?:payment|transfer|debit|credit|purchase|refund) (?:to|from|at) $/;
+const LOWER_CASE_WORD_END = /\b[a-z]{2,20}[,:]? \(?$/;
 const INTERSECTION = /\b(?:the )?(?:corner|intersection|junction) of $/;
 const ADDRESSEE_PREFIX = new RegExp(
   String.raw`(?:^|[\n\f])${createTermPattern(ADDRESSEE_PREFIXES)}[.:]?\s{1,2}$`,
@@ -33,11 +40,11 @@ const POSTAL_CODE_AND_TOWN =
 const SHORT_POSTAL_CODE_AND_TOWN = /^(?:\d{4}|\d{3} \d\d) ?\D{3,30}$/;
 const REGION_AND_POSTAL_CODE = /^\D{0,30}\d{5,6}(?:-\d{4})?$/;
 const NAME_AND_NUMBER = /^\D{4,40}\d{1,4}[a-zA-Z]?(?:[/-]\d{1,3}){0,2}$/;
-const NUMBERS_AROUND_NAME = /^\d{3,5} \D{3,40} \d{1,4}$/;
+const NUMBERS_AROUND_NAME = /^(?!(?:19|20)\d\d )\d{2,5} \D{3,40} (?!(?:19|20)\d\d)\d{1,4}$/;
 const YEAR = /^(?:19|20)\d\d$/;
 
 function getTextBefore({ foldedText }: AnalyzedText, { start }: AddressSegment): string {
-  return foldedText.slice(Math.max(0, start - LOOKBEHIND_LENGTH), start);
+  return foldedText.slice(Math.max(0, start - CONTEXT_LENGTH), start);
 }
 
 /** The length of a phrase such as "the corner of" that ends where `segment` starts, or 0. */
@@ -45,9 +52,16 @@ export function getIntersectionPrefixLength(analysis: AnalyzedText, segment: Add
   return INTERSECTION.exec(getTextBefore(analysis, segment))?.[0].length ?? 0;
 }
 
-export function hasAddressLabel(analysis: AnalyzedText, segment: AddressSegment): boolean {
+function hasAddressLabel(analysis: AnalyzedText, segment: AddressSegment): boolean {
   const labelKinds = analysis.findNumberLabels(segment);
   return labelKinds.includes('address') || labelKinds.includes('addressContext');
+}
+
+/** True when the words before `segment` say that a place follows. */
+export function isIntroduced(analysis: AnalyzedText, segment: AddressSegment): boolean {
+  return (
+    hasAddressLabel(analysis, segment) || STREET_PREPOSITION.test(getTextBefore(analysis, segment))
+  );
 }
 
 function hasOnlyNumbers(segment: AddressSegment | undefined): boolean {
@@ -64,12 +78,33 @@ function hasStreetWordOrder({ segment: { tokens, hasAmbiguousStreet } }: Candida
   return isTypeFirst || (tokens[0].kind === 'number' && isAmbiguousStreetType(lastToken));
 }
 
-/** "at Kalda 18". The more the segment looks like a street, the more prepositions count. */
+/** "at Kalda 18". A bare "of" counts only before a segment that looks more like a street. */
 function followsPreposition({ segment, textBefore, following }: Candidate): boolean {
   const numbers = segment.tokens.filter(({ kind }) => kind === 'number');
   if (numbers.every(({ foldedText }) => YEAR.test(foldedText))) return false;
+  if (PAYEE_PREFIX.test(textBefore)) return false;
   const isSpecific = numbers.length > 1 || segment.hasAmbiguousStreet || following.some(isLocality);
   return (isSpecific ? PLACE_PREPOSITION : STREET_PREPOSITION).test(textBefore);
+}
+
+/** Inside a sentence, several proper names around a number: "next door, 14 Heol Isaf". */
+function isNamedInSentence({ analysis, segment, textBefore, following }: Candidate): boolean {
+  const { tokens } = segment;
+  const { before, after } = getLineContext(analysis.text, segment, CONTEXT_LENGTH);
+  const hasOuterNumber = [tokens[0], tokens[tokens.length - 1]].some(
+    ({ kind }) => kind === 'number',
+  );
+  const town = following[0]?.link === 'comma' ? following[0].tokens : [];
+  const countNames = (group: Token[]) =>
+    group.filter((token) => isProperName(token) && !token.isLowerCase).length;
+  return (
+    hasOuterNumber &&
+    (LOWER_CASE_WORD_END.test(before) || isRunningText(after)) &&
+    !PAYEE_PREFIX.test(textBefore) &&
+    countNames(tokens) > 0 &&
+    countNames([...tokens, ...town]) >= MIN_NAME_COUNT &&
+    !tokens.some((token) => isNumberedNoun(token) || YEAR.test(token.foldedText))
+  );
 }
 
 const GENERAL_RULES: AnchorRule[] = [
@@ -112,6 +147,7 @@ const STREET_RULES: AnchorRule[] = [
 const NUMBERED_NAME_RULES: AnchorRule[] = [
   hasStreetWordOrder,
   followsPreposition,
+  isNamedInSentence,
   // "Kalda 18, Tartu, Estonia"
   ({ following }) => following.some(({ isCountry }) => isCountry),
   // "75011 Paris", "00-950 Warszawa"
@@ -121,8 +157,9 @@ const NUMBERED_NAME_RULES: AnchorRule[] = [
     following.length > 0 &&
     NAME_AND_NUMBER.test(text) &&
     SHORT_POSTAL_CODE_AND_TOWN.test(getSpanText(analysis.text, following[0])),
-  // "50103 Kalda 18, Tartu"
-  ({ text, following }) => NUMBERS_AROUND_NAME.test(text) && following[0]?.hasNumber === false,
+  // "50103 Kalda 18"
+  ({ analysis, segment, text }) =>
+    NUMBERS_AROUND_NAME.test(text) && !analysis.findNumberLabels(segment).includes('reference'),
   ({ analysis, segment }) => hasAddressLabel(analysis, segment),
 ];
 

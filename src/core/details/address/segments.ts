@@ -1,5 +1,6 @@
 import type { TextSpan } from '../../text/spans';
 import { splitWhere } from '../splitWhere';
+import { isSoftLineBreak } from '../text/lineContext';
 import { isAmbiguousStreetType, type Token, type TokenKind } from './tokens';
 
 /** How a segment follows the one before it. After `none`, it cannot continue the same address. */
@@ -19,10 +20,12 @@ const MAX_STREET_NAME_WORDS = 3;
 
 // A quoted or bulleted line begins with signs.
 const LINE_START = String.raw`[^\w\n\f\0\u00c0-\u1fff]{0,12}`;
+// Recognition reads a speck as a few lower-case letters.
+const STRAY_MARK = '[a-z]{0,3}';
 const LINK_PATTERNS: [SegmentLink, RegExp][] = [
   ['comma', /^[.)]? {0,2}[,·•|/-] {0,2}#?$/],
   ['line', new RegExp(String.raw`^[.,) \r]{0,3}\n${LINE_START}$`)],
-  ['blankLine', new RegExp(String.raw`^[.,) \r]{0,3}(?:\n${LINE_START}){2}$`)],
+  ['blankLine', new RegExp(String.raw`^[.,) \r]{0,3}\n${LINE_START}${STRAY_MARK}\n${LINE_START}$`)],
   ['conjunction', /^\.? (?:and|&) $/],
 ];
 
@@ -32,6 +35,7 @@ const SEPARATING_KINDS: readonly TokenKind[] = ['stopWord', 'lowerCaseWord'];
 function isAdjacent(text: string, previous: Token, next: Token): boolean {
   const gap = text.slice(previous.end, next.start);
   if (WORD_GAP.test(gap)) return true;
+  if (gap === '\n') return isSoftLineBreak(text, previous.end);
   if (!ABBREVIATION_GAP.test(gap)) return false;
   if (previous.kind === 'number')
     return next.kind === 'unitType' || next.kind.endsWith('StreetType');
@@ -44,6 +48,7 @@ function isAdjacent(text: string, previous: Token, next: Token): boolean {
 function isInLowerCaseStreet(phrase: readonly Token[], index: number): boolean {
   const before = phrase.slice(Math.max(0, index - MAX_STREET_NAME_WORDS), index);
   const after = phrase.slice(index + 1, index + MAX_STREET_NAME_WORDS);
+  if (phrase[index - 1]?.kind === 'leadingStreetType') return true;
   if (before.some(({ kind, isLowerCase }) => kind === 'leadingStreetType' && isLowerCase)) {
     return true;
   }
@@ -53,9 +58,11 @@ function isInLowerCaseStreet(phrase: readonly Token[], index: number): boolean {
   );
 }
 
-/** True for a street type that the vocabulary lacks, between a name and a number: "Mere põik 8". */
-function isBetweenNameAndNumber(phrase: readonly Token[], index: number): boolean {
-  return phrase[index - 1]?.kind === 'name' && phrase[index + 1]?.kind === 'number';
+/** True for a street or unit type that the vocabulary lacks: "Mere põik 8, krt 12". */
+function isNumberedWord(phrase: readonly Token[], index: number): boolean {
+  // In "Hana bought 12 Mere" the number belongs to the name after it.
+  const isNumbered = phrase[index + 1]?.kind === 'number' && phrase[index + 2]?.kind !== 'name';
+  return isNumbered && (phrase[index - 1]?.kind === 'name' || phrase.length === 2);
 }
 
 /** "14 place du Marché", "via Roma 5". */
@@ -70,7 +77,7 @@ function markLowerCaseNames(phrase: readonly Token[]): Token[] {
     const isName =
       isLowerCaseStreetType(phrase, index) ||
       isInLowerCaseStreet(phrase, index) ||
-      isBetweenNameAndNumber(phrase, index);
+      isNumberedWord(phrase, index);
     return isName ? { ...token, kind: 'name' } : token;
   });
 }

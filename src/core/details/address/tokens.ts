@@ -1,6 +1,7 @@
 import { countDigits, hasDigit, hasLowerCase, hasUpperCase, LETTERS } from '../../text/characters';
 import type { TextSpan } from '../../text/spans';
 import { createTermPattern, createTermSet } from '../../text/vocabulary';
+import type { AnalyzedText } from '../types';
 import { ADDRESSEE_PREFIXES, SALUTATIONS, STOP_WORDS } from '../vocabulary/commonWords';
 import {
   AMBIGUOUS_STREET_TYPES,
@@ -40,7 +41,7 @@ const TOKEN_PATTERN = new RegExp(
 );
 
 // ZIP+4, and Brazilian and Portuguese postal codes, have more digits than other address numbers.
-const LONG_POSTAL_CODE = /^\d{4,5}-\d{3,4}$/;
+const LONG_POSTAL_CODE = /^\d{4,5}-\d{3,5}$/;
 const MAX_NUMBER_DIGIT_COUNT = 6;
 // A zero in place of "O" or "Ö".
 const MISREAD_NAME = /^[a-z]{1,2}0[a-z]{2}$/;
@@ -50,7 +51,7 @@ const COMPOUND_STREET = new RegExp(
 );
 // In a line this short, a capitalised stop word is part of a name: "27 The Ridings".
 const MAX_ADDRESS_LINE_LENGTH = 40;
-const LINE_PATTERN = /[^\n\f]{1,5000}/g;
+export const LINE_PATTERN = /[^\n\f]{1,5000}/g;
 
 const STOP_WORD_SET = createTermSet(STOP_WORDS);
 const AMBIGUOUS_STREET_TYPE_SET = createTermSet(AMBIGUOUS_STREET_TYPES);
@@ -91,9 +92,16 @@ export function isAmbiguousStreetType({ foldedText }: Token): boolean {
   return AMBIGUOUS_STREET_TYPE_SET.has(foldedText);
 }
 
-export function tokenizeAddressText(text: string, foldedText: string): Token[] {
+export function isUnitType({ kind }: Token): boolean {
+  return kind === 'unitType' || kind === 'ambiguousUnitType';
+}
+
+export function tokenizeAddressText(
+  maskedText: string,
+  { text, foldedText }: AnalyzedText,
+): Token[] {
   const isCaseless = !hasUpperCase(text);
-  return Array.from(text.matchAll(LINE_PATTERN)).flatMap(({ 0: line, index: lineStart }) => {
+  return Array.from(maskedText.matchAll(LINE_PATTERN)).flatMap(({ 0: line, index: lineStart }) => {
     const style = { isCaseless, isShort: line.length <= MAX_ADDRESS_LINE_LENGTH };
     return Array.from(line.matchAll(TOKEN_PATTERN), ({ 0: word, index }) => {
       const start = lineStart + index;

@@ -34,6 +34,7 @@ const EDIT_KEY_LENGTHS = [9, 11, 16];
 const EDIT_PENALTY = 2;
 /** A lower score needs a word boundary at both ends, and this score at either end. */
 const MIN_EMBEDDED_SCORE = 9;
+const MIN_EMBEDDED_SCORE_AT_COLON = 7;
 /** Shorter keys match letter for letter, apart from dots and slashes: "D.O.B.", but not "I'd". */
 const MIN_INEXACT_KEY_LENGTH = 4;
 
@@ -41,6 +42,8 @@ const WINDOW_SHIFTS = [0, -1, 1];
 
 // An inexact match must not take the first digits of its value, or a line break.
 const VALUE_CHARACTER = /[\d\s]/;
+// Two capitals before digits are a document's series, whatever they spell: "PH044712".
+const SERIES_AND_NUMBER = /^[A-Z]{2}\d$/;
 const LETTER = new RegExp(`[${LETTERS}]`);
 
 function createTerm(kind: LabelKind, text: string): Term {
@@ -105,13 +108,15 @@ function isValidMatch(text: string, span: TextSpan, term: Term, score: number): 
   if (hasUpperCase(term.text) && hasLowerCase(matchedText)) return false;
   if (/\d\d|[\n\f]/.test(matchedText)) return false;
   if (term.key.length < MIN_INEXACT_KEY_LENGTH) {
+    if (SERIES_AND_NUMBER.test(text.slice(span.start, span.end + 1))) return false;
     if (foldAbbreviation(matchedText) !== foldAbbreviation(term.text)) return false;
   } else if (matchedText.length < MIN_INEXACT_KEY_LENGTH) {
     return false;
   }
 
   const boundaries = [span.start, span.end].filter((position) => isWordBoundary(text, position));
-  return boundaries.length >= (score >= MIN_EMBEDDED_SCORE ? 1 : 2);
+  const minScore = text[span.end] === ':' ? MIN_EMBEDDED_SCORE_AT_COLON : MIN_EMBEDDED_SCORE;
+  return boundaries.length >= (score >= minScore ? 1 : 2);
 }
 
 /** Finds the vocabulary's terms, also when misread or joined. Sorted and disjoint. */

@@ -4,6 +4,7 @@ import { findOverlappingSpans, findSpanIndex, getSpanText, type TextSpan } from 
 import { getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
 import type { LayoutLine, PageLayout } from '../layout/pageLayout';
 import { getSpanBox } from '../layout/spanBoxes';
+import { getLineContext, isSoftLineBreak } from '../text/lineContext';
 import type { Label, LabelKind } from './labelKinds';
 
 /** Returns the kinds of the labels that a value belongs to. A table cell can have two. */
@@ -20,17 +21,22 @@ const MAX_CAPTION_LINES = 3;
 /** In line heights. */
 const MAX_CAPTION_GAP = 1.8;
 const MAX_CAPTION_DISTANCE = 3;
+const CAPTION_WORD = /[a-z]{4}/i;
 
 function containsValue(text: string): boolean {
   return countDigits(text) >= MIN_VALUE_DIGITS;
 }
 
-/** The nearest label before `value`, and the text between them. */
+/** The nearest label before `value`, and how many lines it is above it. */
 function findLeadingLabel(text: string, labels: readonly Label[], value: TextSpan) {
   const label: Label | undefined = labels[findSpanIndex(labels, value.start) - 1];
   if (!label || value.start - label.end > MAX_LEADING_DISTANCE) return undefined;
   const gap = text.slice(label.end, value.start);
-  return containsValue(gap) ? undefined : { label, lineBreakCount: gap.split(/[\n\f]/).length - 1 };
+  if (containsValue(gap)) return undefined;
+  const lineBreaks = Array.from(gap.matchAll(/[\n\f]/g)).filter(
+    ({ index }) => !isSoftLineBreak(text, label.end + index),
+  );
+  return { label, lineBreakCount: lineBreaks.length };
 }
 
 /** A label that follows its value and has no other: "555 0134 (mobile)", "5月1日生". */
@@ -71,6 +77,8 @@ function findLabelAbove(
     const [nearestLabel] = findOpenLabels(layout, labels, caption).sort(
       (a, b) => getOverlap(b) - getOverlap(a),
     );
+    // Further up, "Invoice" is the page's title.
+    if (nearestLabel?.kind === 'reference' && lineCount > 0) return undefined;
     if (nearestLabel || containsValue(getSpanText(layout.text, caption))) return nearestLabel;
     lowerLine = caption;
   }
@@ -79,13 +87,16 @@ function findLabelAbove(
 
 function findLayoutLabels(layout: PageLayout, labels: readonly Label[], value: TextSpan): Label[] {
   const line = layout.lines[findSpanIndex(layout.lines, value.start)];
-  const isFirstValue =
-    value.start - line.start <= MAX_LEADING_DISTANCE &&
-    !containsValue(layout.text.slice(line.start, value.start));
+  const { before } = getLineContext(layout.text, value, MAX_LEADING_DISTANCE);
+  const isFirstValue = before.length < MAX_LEADING_DISTANCE && !containsValue(before);
+  // A value with an unknown caption of its own is not left readable by a nearby "Invoice".
+  const hasOwnCaption = CAPTION_WORD.test(before);
   return [
     isFirstValue ? findLabelBeside(layout, labels, line) : undefined,
     findLabelAbove(layout, labels, line, getSpanBox(line, value)),
-  ].filter((label) => label !== undefined);
+  ]
+    .filter((label) => label !== undefined)
+    .filter(({ kind }) => kind !== 'reference' || !hasOwnCaption);
 }
 
 /** Without a `layout`, the previous line of `text` stands for the line above. */

@@ -1,9 +1,18 @@
-import { getBoundingBox, getBoxCenter, getBoxCorners, type Box, type Point } from '../../geometry';
+import {
+  getBoundingBox,
+  getBoxArea,
+  getBoxCenter,
+  getBoxCorners,
+  type Box,
+  type Point,
+} from '../../geometry';
+import { clamp } from '../../math';
 
 // A text frame is the page's pixel space, rotated so that the text runs left to right.
 
 // Nearer to 45° than this, a bounding box no longer determines the size of its content.
 const MIN_DETERMINANT = 0.3;
+const MAX_SLICE_COUNT = 6;
 
 function getRadians(degrees: number): number {
   return (degrees * Math.PI) / 180;
@@ -31,6 +40,17 @@ export function convertToFrame(pageBox: Box, angle: number): Box {
 
 export function convertToPage(frameBox: Box, angle: number): Box {
   return getBoundingBox(getBoxCorners(frameBox).map((corner) => rotatePoint(corner, angle)));
+}
+
+/**
+ * Stored boxes are upright, and one around a long skewed line would also cover its neighbours.
+ * `maxExcessArea` is what a slice's upright box may add, as a fraction of the slice.
+ */
+export function sliceSkewedBox(box: Box, angle: number, maxExcessArea: number): Box[] {
+  const excessArea = getBoxArea(convertToPage(box, angle)) / getBoxArea(box) - 1;
+  const sliceCount = clamp(Math.ceil(excessArea / maxExcessArea), 1, MAX_SLICE_COUNT);
+  const w = box.w / sliceCount;
+  return Array.from({ length: sliceCount }, (_, index) => ({ ...box, x: box.x + index * w, w }));
 }
 
 /** Negative for boxes that are apart. */

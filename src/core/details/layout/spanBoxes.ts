@@ -3,7 +3,7 @@ import type { Detail } from '../../model';
 import { CJK_CHARACTER } from '../../text/characters';
 import { findOverlappingSpans, type TextSpan } from '../../text/spans';
 import type { DetailSpan } from '../types';
-import { convertToPage } from './frame';
+import { convertToPage, sliceSkewedBox } from './frame';
 import { UNREADABLE_TEXT } from './lines';
 import type { LayoutLine, PageLayout } from './pageLayout';
 
@@ -16,6 +16,9 @@ const WORD_SPLIT_MARGIN = 0.25;
 /** In line heights. */
 const MISSED_CHARACTER_WIDTH = 0.45;
 const MISSED_HOUSE_NUMBER_WIDTH = 2.2;
+
+/** As a fraction of a line's area. Only a long line that is skewed by several degrees exceeds it. */
+const MAX_EXCESS_AREA = 0.9;
 
 const NARROW_CHARACTER = /[ijlftrI.,:;'|!/()-]/;
 const LOWER_CASE_LETTER = /[a-z]/;
@@ -55,22 +58,22 @@ export function normalizeFrameBox(frameBox: Box, angle: number, pageSize: Size):
   return clampBox(normalizeBox(convertToPage(frameBox, angle), pageSize));
 }
 
-/** One padded detail for each line that `span` touches. `extension` is in line heights. */
+/** Padded details for each line that `span` touches. `extension` is in line heights. */
 export function locateSpan(
   layout: PageLayout,
   span: DetailSpan,
   extension = { before: 0, after: 0 },
 ): Detail[] {
-  return findOverlappingSpans(layout.lines, span).map((line) => {
+  return findOverlappingSpans(layout.lines, span).flatMap((line) => {
     const { x, y, w, h } = getSpanBox(line, span);
     const { before, after } = extension;
     const paddedBox = padTextBox({ x: x - before * h, y, w: w + (before + after) * h, h });
     const text = layout.text.slice(Math.max(span.start, line.start), Math.min(span.end, line.end));
-    return {
+    return sliceSkewedBox(paddedBox, line.angle, MAX_EXCESS_AREA).map((slice) => ({
       category: span.category,
-      box: normalizeFrameBox(paddedBox, line.angle, layout.size),
+      box: normalizeFrameBox(slice, line.angle, layout.size),
       matchedText: text.split(UNREADABLE_TEXT).join('').trim() || null,
-    };
+    }));
   });
 }
 

@@ -32,9 +32,32 @@ describe('addressRecognizer', () => {
     'my address is [12 high street, leeds ls1 4ab] thanks',
     'Wait at [the corner of Elm and Fifth].',
     '[12 High Street\nLeeds]\n0113 496 0753',
+    'Send it to [55 Call Lane, Leeds].',
+    'Pick me up from [Lääne 44] tomorrow.',
+    'Leave it with my neighbour, [14 Heol Isaf].',
+    'Hana inherited [12 Na Kopečku 694] from her aunt.',
+    'Ich wohne in der [Alten Ziegelei 4].',
+    'Verbrauchsstelle: [An der Bega 12, Lemgo]',
+    'City: [Bozeman]',
+    'The landlord lets to the tenant the dwelling known as [18 Albion\nVillas, Folkestone CT20 1RP].',
   ])('marks %j', (markedText) => expectMarkedDetails('address', markedText));
 
   it.each([
+    'J P Okonkwo\n[The Old Forge\nChurch End\nGreat Barford\nBedford\nMK44 3JJ]',
+    'Ana Parata\n[17B Te Ara Kairangi\nWhakatane 3192]',
+    'Petr Dvořák\n[Na Výsluní 1204/7\n100 00 Praha 10 - Strašnice]',
+    'Naledi Dlamini\n[212 Protea Hof\nRandburg\n2194]',
+    'PEDRO SOTO VERA\n[PJE LOS AROMOS 1447\nMAIPU]',
+    'Felix Huber\n[Am Tabor 12/3/14\n1020 Wien]',
+    'Kai Brandt\n[Große Freiheit 12\n22767 Hamburg]',
+    'Sean Gallagher\n[Meenbanad\nBurtonport\nCo Donegal]',
+    'The Occupier\n[Basement Flat\n41 Montpelier\nBristol\nBS6 5EA]',
+    '[77 LAKESHORE E\nOAKVILLE,ON,L6JlH9]',
+  ])('marks the block %j by its shape', (markedText) => expectMarkedDetails('address', markedText));
+
+  it.each([
+    'Card payment to Freshway 3312',
+    'She has Type 2 Diabetes.',
     'See Chapter 12 on Page 340.',
     'The Wall Street Journal reported it.',
     'We met in Paris 2024.',

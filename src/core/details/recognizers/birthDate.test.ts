@@ -14,6 +14,9 @@ describe('birthDateRecognizer', () => {
     'Doğum Tarihi [29 Mayıs 1993]',
     '出生 [1988年8月16日]',
     '[昭和61年5月1日]生',
+    'Date of birth [1Z.0B.1964]',
+    'Okafor, Chidi [02/17/1984]\nCollected 04/24/2025',
+    'DRIVER LICENSE\nDOB [10/31/1990]\nSex F\n[OCT90]',
   ])('marks %j', (markedText) => expectMarkedDetails('birthDate', markedText));
 
   it.each([

@@ -4,7 +4,7 @@ import type { Recognizer } from '../types';
 
 // What remains of a date that was misread, cut off or printed without separators.
 const DATE_FRAGMENT =
-  /[OIl]?\d[\dOIl年月 ,./-]{0,14}(?:[A-Za-z][A-Za-z/]{2,11}[ ./-]{0,2}\d{2,4}(?!\d))?(?<=\d)/g;
+  /[OIl]?\d[\dOIl年月 ,./-]{0,14}(?:(?:st|nd|rd|th) )?(?:[A-Za-z][A-Za-z/]{2,11}[ ./-]{0,2}\d{2,4}(?!\d))?(?<=\d)/g;
 const MIN_FRAGMENT_DIGIT_COUNT = 4;
 const MAX_FRAGMENT_DIGIT_COUNT = 10;
 // In a sentence, "born in 1977" is not a date of birth.

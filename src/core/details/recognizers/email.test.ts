@@ -11,6 +11,7 @@ describe('emailRecognizer', () => {
     '[ana@examplecom]',
     '[ana. berg@example.com]',
     '邮箱[li.na@example.cn]',
+    'Write to [anna (at) example (dot) com]',
   ])('marks %j', (markedText) => expectMarkedDetails('email', markedText));
 
   it.each(['2 @ 4.50', 'Follow @inkveil', 'Copyright © Northgate Bank'])(

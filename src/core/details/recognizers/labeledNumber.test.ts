@@ -5,6 +5,8 @@ describe('labeledIdNumberRecognizer', () => {
   it.each([
     'Passport No. [L898902C3]',
     'My driving licence is [D2H6862M].',
+    'Passport [PH044712]',
+    'Staff [EMP044712]',
     'ID: [AB-123456]',
     'Employee ID\n[004417]',
     'Docurnent Number [ZS 0000177]',

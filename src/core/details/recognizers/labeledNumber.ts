@@ -1,5 +1,5 @@
 import { countDigits, getAlphanumerics } from '../../text/characters';
-import { CODE_PATTERN, YEAR_RANGE } from '../text/codes';
+import { CODE_PATTERN, isPeriod } from '../text/codes';
 import { createPatternRecognizer } from './patternRecognizer';
 
 const MIN_DIGIT_COUNT = 5;
@@ -10,7 +10,7 @@ const MIN_MIXED_DIGIT_COUNT = 2;
 const WORD_WITH_NUMBER = /[a-z]{4}|^\d{1,2}[A-Z]{5}|^[A-Z ]{1,8} (?:\d{1,3}|(?:19|20)\d\d)$/;
 
 function isIdentifier(value: string): boolean {
-  if (countDigits(value) >= MIN_DIGIT_COUNT) return !YEAR_RANGE.test(value);
+  if (countDigits(value) >= MIN_DIGIT_COUNT) return !isPeriod(value);
   return (
     countDigits(value) >= MIN_MIXED_DIGIT_COUNT &&
     getAlphanumerics(value).length >= MIN_MIXED_LENGTH &&

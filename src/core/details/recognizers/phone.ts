@@ -1,10 +1,10 @@
 import { isValidPhoneNumber, type CountryCode } from 'libphonenumber-js/min';
 import { countDigits, getDigits } from '../../text/characters';
-import { CODE_PATTERN, YEAR_RANGE } from '../text/codes';
+import { CODE_PATTERN, isBareAmount, isPeriod } from '../text/codes';
 import { createPatternRecognizer, isReference } from './patternRecognizer';
 
 const GROUP = String.raw`(?:\(\+?\d{1,5}\)|\d{1,15}(?!\d))`;
-const EXTENSION = String.raw`(?: ?(?:x|ext\.?) ?\d{1,6})?`;
+const EXTENSION = String.raw`(?:,? ?(?:x|[Ee]xt(?:ension|n)?[.:]?) ?\d{1,6})?`;
 const PHONE_PATTERN = new RegExp(
   String.raw`(?<![A-Za-z\d#]|[A-Za-z\d]{2}[/-])(?:\+ ?)?${GROUP}(?:(?: ?[/-] ?|[ .])?${GROUP}){0,7}${EXTENSION}(?![A-Za-z]{0,3}\d)`,
   'g',
@@ -12,16 +12,9 @@ const PHONE_PATTERN = new RegExp(
 
 const MIN_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
+const MIN_DIALABLE_DIGIT_COUNT = 9;
+const DIALING_PREFIX = /^(?:[+(]|0[1-9]|(?:1[ .-]?)?[2-9]\d\d[ .-])/;
 const MIN_MEAN_GROUP_LENGTH = 1.8;
-const OTHER_NUMBERS = [
-  YEAR_RANGE,
-  // Thousands: "12.345.678", "1 200 000".
-  /^[1-9]\d{0,2}(?:\.\d{3}){2,4}$|^[1-9](?: \d{3}){2}$/,
-  // A range of round numbers: "4500 - 11000".
-  /^[1-9]\d{0,5}00 ?- ?[1-9]\d{0,5}00$/,
-  // An item's code beside its quantity.
-  /^[1-9] \d{6,14}$|^\d{6,14} \d$/,
-];
 
 /** Where a number is commonly written without separators, with the shape it has there. */
 const UNSEPARATED_FORMATS: [CountryCode, RegExp][] = [
@@ -36,13 +29,12 @@ const UNSEPARATED_FORMATS: [CountryCode, RegExp][] = [
 ];
 
 function hasPhoneShape(value: string): boolean {
-  const [number] = value.split(/ ?e?x/);
+  const [number] = value.split(/,? ?e?x/i);
   const digits = getDigits(number);
   if (digits.length < MIN_DIGIT_COUNT) return false;
   if (/^\(?\+/.test(number)) return true;
-  if (digits.length > MAX_DIGIT_COUNT || OTHER_NUMBERS.some((pattern) => pattern.test(number))) {
-    return false;
-  }
+  if (digits.length > MAX_DIGIT_COUNT) return false;
+  if (isPeriod(number) || isBareAmount(number)) return false;
   if (number === digits) {
     return UNSEPARATED_FORMATS.some(
       ([country, shape]) => shape.test(digits) && isValidPhoneNumber(digits, country),
@@ -50,6 +42,11 @@ function hasPhoneShape(value: string): boolean {
   }
   const groupCount = number.split(/\D/).filter(Boolean).length;
   return digits.length / groupCount >= MIN_MEAN_GROUP_LENGTH;
+}
+
+/** A receipt is full of grouped codes, and prints a phone number whole, with its area code. */
+function isDialable(value: string): boolean {
+  return countDigits(value) >= MIN_DIALABLE_DIGIT_COUNT && DIALING_PREFIX.test(value);
 }
 
 export const labeledPhoneRecognizer = createPatternRecognizer({
@@ -71,6 +68,9 @@ export const unlabeledPhoneRecognizer = createPatternRecognizer({
   category: 'phone',
   pattern: PHONE_PATTERN,
   // An identity document's numbers are left to `unexplainedNumberRecognizer`.
-  validate: (value, labelKinds, { isIdentityDocument }) =>
-    !isIdentityDocument && !isReference(labelKinds) && hasPhoneShape(value),
+  validate: (value, labelKinds, { isIdentityDocument, isReceipt }) =>
+    !isIdentityDocument &&
+    (!isReceipt || isDialable(value)) &&
+    !isReference(labelKinds) &&
+    hasPhoneShape(value),
 });

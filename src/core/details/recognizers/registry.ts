@@ -1,4 +1,6 @@
+import type { DetectionCategory } from '../../model';
 import { resolveOverlaps } from '../resolveOverlaps';
+import { getCodeStart } from '../text/codes';
 import type { AnalyzedText, Findings, Recognizer } from '../types';
 import { addressRecognizer } from './address';
 import { birthDateRecognizer } from './birthDate';
@@ -11,6 +13,11 @@ import { mrzRecognizer } from './mrz';
 import { nationalNumberRecognizer } from './nationalNumber';
 import { paymentCardRecognizer } from './paymentCard';
 import { labeledPhoneRecognizer, misreadPhoneRecognizer, unlabeledPhoneRecognizer } from './phone';
+import {
+  accountEndingRecognizer,
+  securityCodeRecognizer,
+  shortIdNumberRecognizer,
+} from './shortNumber';
 import { sortCodeRecognizer } from './sortCode';
 import { unexplainedNumberRecognizer } from './unexplainedNumber';
 
@@ -27,6 +34,9 @@ const RECOGNIZERS: Recognizer[] = [
   paymentCardRecognizer,
   sortCodeRecognizer,
   labeledAccountRecognizer,
+  accountEndingRecognizer,
+  securityCodeRecognizer,
+  shortIdNumberRecognizer,
   cjkAddressRecognizer,
   misreadPhoneRecognizer,
   unexplainedNumberRecognizer,
@@ -34,9 +44,15 @@ const RECOGNIZERS: Recognizer[] = [
   longNumberRecognizer,
 ];
 
+const CODE_CATEGORIES: readonly DetectionCategory[] = ['idNumber', 'account'];
+
 export function runRecognizers(analysis: AnalyzedText): Findings {
   const spans = RECOGNIZERS.flatMap(({ category, findSpans }) =>
-    findSpans(analysis).map(({ start, end }) => ({ category, start, end })),
+    findSpans(analysis).map(({ start, end }) => ({
+      category,
+      start: CODE_CATEGORIES.includes(category) ? getCodeStart(analysis.text, start) : start,
+      end,
+    })),
   );
   return { analysis, spans: resolveOverlaps(analysis.text, spans) };
 }

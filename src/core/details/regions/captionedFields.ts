@@ -30,6 +30,8 @@ interface Caption {
 
 const MAX_ADDRESS_COUNT = 8;
 const MAX_ADDRESS_LINE_COUNT = 5;
+const MAX_INCIDENTAL_LABEL_LENGTH = 3;
+const MAX_FIELD_NUMBER_LENGTH = 4;
 /** In line heights. */
 const MAX_GAP_BELOW = 1.2;
 const MAX_GAP_BESIDE = 5;
@@ -50,10 +52,15 @@ function findCaptions({ layout, labels }: IdentityPage, category: FieldCategory)
   });
 }
 
+/** A short label far into a line is there by chance: "B4 L12 PH2". */
+function isIncidental({ start, end }: Label, line: LayoutLine): boolean {
+  return end - start <= MAX_INCIDENTAL_LABEL_LENGTH && start - line.start > MAX_FIELD_NUMBER_LENGTH;
+}
+
 /** True unless `line` is a caption, a date, or mostly a detail of another category. */
 function canHoldValue(page: IdentityPage, line: LayoutLine, category: FieldCategory): boolean {
   return (
-    findOverlappingSpans(page.labels, line).length === 0 &&
+    findOverlappingSpans(page.labels, line).every((label) => isIncidental(label, line)) &&
     findOverlappingSpans(page.dates, line).length === 0 &&
     findOverlappingSpans(page.spans, line).every(
       (span) => span.category === category || span.end - span.start < (line.end - line.start) / 2,

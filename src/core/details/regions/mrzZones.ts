@@ -1,9 +1,13 @@
-import { getBoxArea, getBoxCenter, padBox, uniteBoxes, type Box } from '../../geometry';
-import { clamp } from '../../math';
+import { getBoxCenter, padBox, uniteBoxes, type Box } from '../../geometry';
 import type { Detail } from '../../model';
 import { hasDigit } from '../../text/characters';
 import { findOverlappingSpans, getSpanText } from '../../text/spans';
-import { convertToPage, getHorizontalOverlap, getVerticalOverlap } from '../layout/frame';
+import {
+  convertToPage,
+  getHorizontalOverlap,
+  getVerticalOverlap,
+  sliceSkewedBox,
+} from '../layout/frame';
 import type { PageLayout } from '../layout/pageLayout';
 import { getSpanBox, normalizeFrameBox, padTextBox } from '../layout/spanBoxes';
 import type { MrzLine } from '../mrz/findMrzLines';
@@ -35,7 +39,6 @@ const UNBROKEN_CAPITALS = /^[A-Z\d<>]{14}/;
 const MAX_SEARCHED_ZONE_COUNT = 8;
 /** As a fraction of the zone's area. */
 const MAX_EXCESS_AREA = 0.35;
-const MAX_SLICE_COUNT = 6;
 
 function getCharacterWidth({ text, box }: Fragment): number {
   return box.w / text.length;
@@ -116,15 +119,6 @@ function findMisreadParts(layout: PageLayout, zone: Box, row: Fragment): Box[] {
   });
 }
 
-/** Stored boxes are upright, and one around a skewed zone would also cover the fields above it. */
-function sliceSkewedBox(box: Box, angle: number): Box[] {
-  const uprightBox = convertToPage(box, angle);
-  const excess = getBoxArea(uprightBox) / getBoxArea(box) - 1;
-  const sliceCount = clamp(Math.ceil(excess / MAX_EXCESS_AREA), 1, MAX_SLICE_COUNT);
-  const w = box.w / sliceCount;
-  return Array.from({ length: sliceCount }, (_, index) => ({ ...box, x: box.x + index * w, w }));
-}
-
 function coverZone(layout: PageLayout, fragments: Fragment[], zoneIndex: number): Detail[] {
   const [longest] = [...fragments].sort((a, b) => b.text.length - a.text.length);
   const rows = estimateZone(fragments, longest);
@@ -132,7 +126,7 @@ function coverZone(layout: PageLayout, fragments: Fragment[], zoneIndex: number)
     zoneIndex < MAX_SEARCHED_ZONE_COUNT ? findMisreadParts(layout, rows, longest) : [];
   const zone = uniteBoxes([rows, ...misreadParts]);
   const paddedZone = padTextBox(zone, longest.box.h);
-  return sliceSkewedBox(paddedZone, longest.angle).map((slice) => ({
+  return sliceSkewedBox(paddedZone, longest.angle, MAX_EXCESS_AREA).map((slice) => ({
     category: 'idNumber',
     box: normalizeFrameBox(slice, longest.angle, layout.size),
     matchedText: fragments.map(({ text }) => text).join('\n'),

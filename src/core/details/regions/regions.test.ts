@@ -56,6 +56,14 @@ describe('captioned fields', () => {
     expect(findCategory('  Date of birth\n  IZ.OB.IgGA', 'IZ.OB.IgGA')).toBe('birthDate');
   });
 
+  it('covers an address under a garbled caption', () => {
+    expect(findCategory('  DOMCILO\n  LA MARINA', 'LA MARINA')).toBe('address');
+  });
+
+  it('covers a street and its town when no caption was read', () => {
+    expect(findCategory('  8 TUI GLEN\n  PAPATOETOE', 'PAPATOETOE')).toBe('address');
+  });
+
   it('ignores a label inside a sentence', () => {
     const page = createGridPage('  Report any change of address at once\n  Ministry of Transport');
     expect(detectOnId(page)).toEqual([]);

@@ -1,11 +1,17 @@
 import type { CalendarDate, DateMatch } from '../../dates';
+import { getMonthsByName } from '../../dates/monthNames';
+import { foldCharacters } from '../../text/foldCharacters';
+import { getMatchSpan, type TextSpan } from '../../text/spans';
+import { getLineContext, isRunningText } from '../text/lineContext';
 import type { AnalyzedText } from '../types';
 
 // No issue date is this much older than the latest date on the same document.
 const MIN_AGE_YEARS = 16;
+const MAX_CAPTION_LENGTH = 30;
+const MONTH_AND_YEAR = /\b([a-z0][a-z0][a-z]) ?(?:19|20)?(\d\d)\b/g;
 
 /** As YYMMDD, the form that machine-readable lines use. It ignores the century, as they do. */
-export function getDateKey({ year, month, day }: CalendarDate): string {
+function getDateKey({ year, month, day }: CalendarDate): string {
   return [year % 100, month, day].map((field) => String(field).padStart(2, '0')).join('');
 }
 
@@ -19,18 +25,34 @@ function startsPeriod({ text, dates }: AnalyzedText, date: DateMatch): boolean {
   return next !== undefined && /^ ?[-~至] ?$/.test(text.slice(date.end, next.start));
 }
 
-/** The earliest date of an identity document is the birth date, unless something explains it. */
-function inferBirthDates(analysis: AnalyzedText, isBirthDateKnown: boolean): DateMatch[] {
-  const dates = [...analysis.dates].sort((a, b) => getEarliestYear(a) - getEarliestYear(b));
-  if (!analysis.isIdentityDocument || dates.length === 0) return [];
-  const [earliest] = dates;
-  const year = getEarliestYear(earliest);
-  if (year > new Date().getFullYear() || startsPeriod(analysis, earliest)) return [];
+function isFormField({ text }: AnalyzedText, date: DateMatch): boolean {
+  const { before } = getLineContext(text, date, MAX_CAPTION_LENGTH);
+  return before.length < MAX_CAPTION_LENGTH && !isRunningText(before);
+}
 
-  const isFarEarlier = getEarliestYear(dates[dates.length - 1]) - year >= MIN_AGE_YEARS;
-  const isUnlabeled = analysis.findDateLabels(earliest).length === 0;
-  const signCount = [isFarEarlier, isUnlabeled, !isBirthDateKnown].filter(Boolean).length;
-  return signCount >= 2 ? [earliest] : [];
+/** The earliest date of an identity document or a form is the birth date, unless it is explained. */
+function inferBirthDates(analysis: AnalyzedText, statedKeys: ReadonlySet<string>): DateMatch[] {
+  const dates = [...analysis.dates].sort((a, b) => getEarliestYear(a) - getEarliestYear(b));
+  if (analysis.isReceipt || dates.length === 0) return [];
+  const [earliest] = dates;
+  if (getEarliestYear(earliest) > new Date().getFullYear() || startsPeriod(analysis, earliest))
+    return [];
+
+  const latestYear = getEarliestYear(dates[dates.length - 1]);
+  const isFarEarlier = (date: DateMatch) => latestYear - getEarliestYear(date) >= MIN_AGE_YEARS;
+  const isUnlabeled = (date: DateMatch) => analysis.findDateLabels(date).length === 0;
+  const isOnlyCandidate = statedKeys.size === 0 && isUnlabeled(earliest);
+  if (!analysis.isIdentityDocument) {
+    return isOnlyCandidate && isFarEarlier(earliest) && isFormField(analysis, earliest)
+      ? [earliest]
+      : [];
+  }
+
+  // What is left of a garbled "Date of birth" reads as the label of another date.
+  const isStatedOnPage = getDateKeys(dates).some((key) => statedKeys.has(key));
+  const isBirthDate = isOnlyCandidate || (isFarEarlier(earliest) && !isStatedOnPage);
+  const misreadRepeats = dates.filter((date) => isFarEarlier(date) && isUnlabeled(date));
+  return isBirthDate ? [earliest, ...misreadRepeats] : misreadRepeats;
 }
 
 function getDateKeys(dates: readonly DateMatch[]): string[] {
@@ -43,6 +65,21 @@ export function collectBirthDateKeys(analyses: readonly AnalyzedText[]): Set<str
     ...getDateKeys(dates.filter((date) => findDateLabels(date).includes('birthDate'))),
     ...[mrzValues.birthDate].filter((key) => key !== undefined),
   ]);
-  const inferredDates = analyses.flatMap((page) => inferBirthDates(page, statedKeys.length > 0));
+  const inferredDates = analyses.flatMap((page) => inferBirthDates(page, new Set(statedKeys)));
   return new Set([...statedKeys, ...getDateKeys(inferredDates)]);
+}
+
+/** The dates with one of `keys`, and the "OCT90" that licences emboss beside the portrait. */
+export function findBirthDates(analysis: AnalyzedText, keys: ReadonlySet<string>): TextSpan[] {
+  const dates = analysis.dates.filter((date) => getDateKeys([date]).some((key) => keys.has(key)));
+  if (!analysis.isIdentityDocument) return dates;
+  const months = Array.from(foldCharacters(analysis.valueText).matchAll(MONTH_AND_YEAR)).filter(
+    ([, name, year]) =>
+      Array.from(keys).some(
+        (key) =>
+          key.startsWith(year) &&
+          getMonthsByName(name.replace('0', 'o')).includes(Number(key.slice(2, 4))),
+      ),
+  );
+  return [...dates, ...months.map(getMatchSpan)];
 }

@@ -1,7 +1,6 @@
 import type { DetectionCategory } from '../../model';
-import { getDigits, hasDigit } from '../../text/characters';
+import { hasDigit } from '../../text/characters';
 import { foldCharacters } from '../../text/foldCharacters';
-import { findPatternSpans, getSpanText } from '../../text/spans';
 import { createCompactText, getCompactKey } from '../text/compactText';
 import type { AnalyzedText, DetailSpan } from '../types';
 
@@ -14,22 +13,17 @@ export interface KnownValueIndex {
   categoryByKey: Map<string, DetectionCategory>;
   /** The lengths of the keys that begin with each prefix, which bounds the work at a position. */
   keyLengthsByPrefix: Map<string, Set<number>>;
-  idNumberEndings: Set<string>;
 }
 
 const MIN_KEY_LENGTH = 6;
 const MAX_KEY_LENGTH = 40;
 /** A shorter value inside a longer number is likely to be there by chance. */
 const MIN_EMBEDDED_KEY_LENGTH = 8;
-// Identity documents repeat the end of their number in a hologram or a perforation.
-const ENDING_LENGTH = 4;
-const ENDING_PATTERN = new RegExp(String.raw`(?<!\d)(?!19|20)\d{${ENDING_LENGTH}}(?!\d)`, 'g');
 
 export function indexKnownValues(values: readonly KnownValue[]): KnownValueIndex {
   const index: KnownValueIndex = {
     categoryByKey: new Map(),
     keyLengthsByPrefix: new Map(),
-    idNumberEndings: new Set(),
   };
   for (const { category, text } of values) {
     const key = getCompactKey(foldCharacters(text));
@@ -38,15 +32,8 @@ export function indexKnownValues(values: readonly KnownValue[]): KnownValueIndex
     const keyLengths = index.keyLengthsByPrefix.get(prefix) ?? new Set();
     index.keyLengthsByPrefix.set(prefix, keyLengths.add(key.length));
     index.categoryByKey.set(key, category);
-    if (category === 'idNumber') index.idNumberEndings.add(getDigits(text).slice(-ENDING_LENGTH));
   }
   return index;
-}
-
-function findIdNumberEndings({ valueText }: AnalyzedText, index: KnownValueIndex): DetailSpan[] {
-  return findPatternSpans(valueText, ENDING_PATTERN)
-    .filter((span) => index.idNumberEndings.has(getSpanText(valueText, span)))
-    .map((span) => ({ ...span, category: 'idNumber' }));
 }
 
 /** Finds the indexed values on a page, whatever their spacing, punctuation or lookalikes. */
@@ -66,5 +53,5 @@ export function findKnownValues(analysis: AnalyzedText, index: KnownValueIndex):
       if (!isEmbedded || key.length >= MIN_EMBEDDED_KEY_LENGTH) spans.push({ ...span, category });
     });
   }
-  return analysis.isIdentityDocument ? [...spans, ...findIdNumberEndings(analysis, index)] : spans;
+  return spans;
 }

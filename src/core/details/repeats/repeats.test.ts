@@ -16,7 +16,7 @@ describe('repeats', () => {
     ['DOB 22/07/1961', 'Berg 19610722', '19610722'],
     ['Account 43817265', 'Page 2, 43817265', '43817265'],
     ['Account 43817265', 'Page 2, 438I7265', '438I7265'],
-    ['Account 43817265', 'Ref 004381726599', '43817265'],
+    ['Account 43817265', 'Order 004381726599', '43817265'],
     ['Passport No. ZS 0000177', 'Copy of ZS0000177', 'ZS0000177'],
     [MRZ_ROW, 'Copy of L898902C3', 'L898902C3'],
     [MRZ_ROW, 'Berg, August 12, 1974', 'August 12, 1974'],

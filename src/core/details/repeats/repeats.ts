@@ -1,7 +1,7 @@
 import { getSpanText } from '../../text/spans';
 import { resolveOverlaps } from '../resolveOverlaps';
 import type { DetailSpan, Findings } from '../types';
-import { collectBirthDateKeys, getDateKey } from './birthDates';
+import { collectBirthDateKeys, findBirthDates } from './birthDates';
 import {
   findKnownValues,
   indexKnownValues,
@@ -46,11 +46,9 @@ export function collectScanValues(pages: readonly Findings[]): ScanValues {
 
 /** A page's own spans, with every other appearance of the scan's values on that page. */
 export function addRepeats({ analysis, spans }: Findings, values: ScanValues): DetailSpan[] {
-  const birthDates = analysis.dates
-    .filter(({ candidates }) =>
-      candidates.some((date) => values.birthDateKeys.has(getDateKey(date))),
-    )
-    .map(({ start, end }): DetailSpan => ({ category: 'birthDate', start, end }));
+  const birthDates = findBirthDates(analysis, values.birthDateKeys).map(
+    ({ start, end }): DetailSpan => ({ category: 'birthDate', start, end }),
+  );
   const repeats = [...birthDates, ...findKnownValues(analysis, values.index)];
   return resolveOverlaps(analysis.text, [...spans, ...repeats]);
 }

@@ -26,6 +26,19 @@ export const ADDRESS_LABELS: Vocabulary = {
   ko: '주소',
 };
 
+/** The fields of a form that asks for an address in parts. They count only before a colon. */
+export const ADDRESS_PART_LABELS: Vocabulary = {
+  en: 'street, city, town, suburb, village, postcode, post code, postal code, zip, zip code, pincode',
+  de: 'straße, strasse, hausnummer, plz, postleitzahl',
+  fr: 'rue, ville, code postal',
+  es: 'calle, colonia, ciudad, localidad, población, código postal',
+  pt: 'rua, bairro, cidade, cep',
+  it: 'città, località',
+  nl: 'straat, huisnummer',
+  pl: 'ulica, miejscowość, kod pocztowy',
+  tr: 'mahalle, ilçe, posta kodu',
+};
+
 /** Phrases that introduce an address in a sentence, or over a name and its address. */
 export const ADDRESS_CONTEXT_LABELS: Vocabulary = {
   residence: `live at, live in, live on, lives at, lives in, lives on, lived at, lived in, lived on,
@@ -33,6 +46,14 @@ export const ADDRESS_CONTEXT_LABELS: Vocabulary = {
     situated, premises, property at`,
   delivery: `bill to, billed to, ship to, shipped to, sold to, deliver to, delivered to, send to,
     send it to, sent to, mail to, mailed to, return to, remit to, service to`,
+  de: 'wohne, wohnt, wohnen, verbrauchsstelle, lieferstelle, lieferadresse, mietobjekt',
+  fr: "habite, j'habite, sis, sise, lieu de consommation",
+  es: 'vivo en, vive en, domiciliado, domiciliada, sita en, sito en',
+  pt: 'moro na, moro em, mora na, mora em, residente',
+  it: 'abito in, abita in, domiciliato, domiciliata',
+  nl: 'woon, woont, wonende',
+  nordic: 'bor på, bosatt',
+  pl: 'mieszkam, zamieszkały, zamieszkała',
 };
 
 export const EMAIL_LABELS: Vocabulary = {

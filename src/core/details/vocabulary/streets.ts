@@ -3,7 +3,7 @@ import type { Vocabulary } from '../../text/vocabulary';
 /** Street types that follow the name: "Baker Street". */
 export const TRAILING_STREET_TYPES: Vocabulary = {
   en: `street, streets, st, road, rd, avenue, ave, boulevard, blvd, lane, ln, crescent, cres,
-    terrace, tce, highway, hwy, parkway, pkwy, freeway, expressway, turnpike, mews, sq, ct`,
+    terrace, tce, highway, hwy, parkway, pkwy, freeway, expressway, turnpike, mews, sq, ct, pde, cct, gdns, trl`,
   de: 'strasse, straße, strabe, str, gasse, weg, allee, platz, ufer, damm',
   nl: 'straat, laan, plein, gracht, steenweg',
   nordic: 'gata, gatan, väg, vägen, vei, veien, vej, gade, katu, terrasse',
@@ -15,8 +15,8 @@ export const TRAILING_STREET_TYPES: Vocabulary = {
 
 /** Street types that precede the name: "Rue Lepic". */
 export const LEADING_STREET_TYPES: Vocabulary = {
-  fr: 'rue, avenue, av, boulevard, bd, chemin, impasse, allée, quai, faubourg, chaussée, lieu-dit',
-  es: 'calle, avenida, avda, paseo, carrer, carrera, cra, carretera, ctra, camino, calzada, pasaje',
+  fr: 'rue, avenue, av, boulevard, boul, bd, chemin, impasse, allée, quai, faubourg, chaussée, montée, ruelle, lieu-dit',
+  es: 'calle, avenida, avda, paseo, carrer, carrera, cra, carretera, ctra, camino, calzada, pasaje, urbanización, urb',
   pt: 'rua, travessa, praça, alameda, estrada, rodovia',
   it: 'viale, vicolo, piazza, piazzale, piazzetta, corso, strada, contrada',
   slavic: 'ul, ulica, ulice, aleja, plac, náměstí, trg, cesta, třída',
@@ -33,7 +33,7 @@ export const AMBIGUOUS_STREET_TYPES: Vocabulary = {
     pike, crossing, circuit, esplanade, broadway, plaza, cottage, colony, house, mansions, wynd,
     brae, meadow, meadows, chase, croft, estate, yard, path, cove, point, landing, manor, villas`,
   other:
-    'via, largo, route, cours, ronda, ring, markt, gate, résidence, cité, lotissement, edificio, tee, tie',
+    'via, villa, largo, route, cours, ronda, ring, markt, gate, résidence, cité, lotissement, edificio, tee, tie',
 };
 
 /** Endings of street names that are written as one word: "Bahnhofstraße". */
@@ -41,7 +41,7 @@ export const STREET_SUFFIXES: Vocabulary = {
   en: 'street, road, avenue, boulevard, blvd',
   de: 'strasse, straße, strabe, strae, str, gasse, weg, allee, platz, damm, ufer, graben, steig, pfad',
   nl: 'straat, laan, plein, gracht, kade, singel, dijk, dreef, steeg',
-  nordic: `gatan, gata, vägen, gränd, torget, veien, vegen, vei, bakken, stien, vej, gade, stræde,
+  nordic: `gatan, gata, vägen, gränd, torget, aveny, avenyen, veien, vegen, vei, bakken, stien, vej, gade, stræde,
     vænget, katu, kuja, polku, ntie, braut, vegur, stræti, straeti`,
 };
 
@@ -54,14 +54,14 @@ export const NUMBERED_STREET_SUFFIXES: Vocabulary = {
 /** Parts of a building and post boxes, which with a number are an address by themselves. */
 export const UNIT_TYPES: Vocabulary = {
   en: 'apt, apartment, suite, ste, flat, pobox, postbox, psc, pmb',
-  other: `postfach, wohnung, appartement, appt, bâtiment, apartado, apto, piso, depto, postbus,
+  other: `postfach, wohnung, appartement, appt, bâtiment, apartado, apto, piso, depto, dpto, postbus,
     postboks, daire, кв`,
 };
 
 /** Words that take a number inside an address, but also elsewhere. */
 export const AMBIGUOUS_UNIT_TYPES: Vocabulary = {
-  en: 'unit, box, floor, fl, level, room, building, bldg, block, blk, lot, plot, sector, no',
-  other: 'nr, n°, étage, bât, bp, kat, km, lok',
+  en: 'unit, box, floor, fl, level, room, building, bldg, block, blk, lot, plot, sector, no, c/o',
+  other: 'nr, n°, bis, chez, étage, bât, bp, kat, km, lok',
 };
 
 /** Lower-case words inside the names of streets and towns. */
