@@ -7,7 +7,8 @@ export const STOP_WORDS: Vocabulary = {
     who, what, why, how, because, the, this, that, these, those, there, here, i, i'm, i've, i'd, i'll, we're, we've, you're, they're, he's, she's, that's, what's, me, my, we,
     our, you, your, he, his, him, she, her, it, its, it's, they, their, them, is, are, was, were,
     be, been, has, have, had, will, would, can, could, should, must, did, does, not, now, last,
-    next, today, tomorrow, yesterday, tonight, any, all, each, every, only, also, just, again, instead`,
+    next, today, tomorrow, yesterday, tonight, any, all, each, every, only, also, just, again, instead,
+    above, below`,
   de: 'und, oder, ist, sind, wir, sie, ihr, ihre, für, mit, sehr, vom',
   fr: 'et, est, nous, vous, votre, pour, avec, depuis',
   es: 'es, para, con, por, desde',
@@ -35,7 +36,8 @@ export const ADDRESSEE_PREFIXES: Vocabulary = {
 /** Words that take a number without naming a street: "Chapter 12", "March 2021". */
 export const NUMBERED_NOUNS: Vocabulary = {
   text: `page, chapter, article, section, clause, paragraph, schedule, annex, appendix, table,
-    figure, form, line, step, part, volume, act, rule, question, number, code, seite, type, category, psalm, verse, lesson, note, regulation`,
+    figure, form, line, step, part, volume, act, rule, question, number, code, seite, type, category, psalm, verse, lesson, note, regulation,
+    pages, articles, sections, clauses, paragraphs`,
   time: `am, pm, day, days, week, weeks, month, months, year, years, hours, minutes, monday,
     tuesday, wednesday, thursday, friday, saturday, sunday`,
   other: `platform, flight, channel, track, season, episode, round, grade, size, counter, register,
