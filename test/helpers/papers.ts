@@ -2,7 +2,13 @@ import { readFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { normalizeBox } from '@/core/geometry';
-import { createFont, renderPaperPhoto } from '../../dev/samples/renderPaperPhoto';
+import type { Paper } from '../../dev/samples/paper';
+import {
+  createFont,
+  renderPaperPhoto,
+  type DrawingContext,
+  type PhotoOptions,
+} from '../../dev/samples/renderPaperPhoto';
 
 export * from '../../dev/samples/paper';
 export * from '../../dev/samples/samplePapers';
@@ -14,24 +20,25 @@ async function loadDrawingContext() {
   await requireModule('@shopify/react-native-skia/lib/commonjs/web/LoadSkiaWeb').LoadSkiaWeb();
   const skia = requireModule('@shopify/react-native-skia/lib/commonjs/headless').getSkiaExports()
     .Skia;
-  const loadTypeface = (weight) => {
+  const loadTypeface = (weight: string) => {
     const bytes = readFileSync(path.join(__dirname, `../../assets/fonts/Inter-${weight}.ttf`));
     return skia.Typeface.MakeFreeTypeFaceFromData(skia.Data.fromBytes(new Uint8Array(bytes)));
   };
   return { skia, regular: loadTypeface('Regular'), bold: loadTypeface('Bold') };
 }
 
-let drawingContext;
+let drawingContext: Promise<DrawingContext> | undefined;
 const getDrawingContext = () => (drawingContext ??= loadDrawingContext());
 
 /** A JPEG of `paper` on a desk. Pass `{ corners: FULL_FRAME, size: paper }` for a flat page. */
-export async function drawPhoto(paper, options?) {
+export async function drawPhoto(paper: Paper, options?: PhotoOptions) {
   return Buffer.from(renderPaperPhoto(await getDrawingContext(), paper, options));
 }
 
 /** The normalised box of the first occurrence of `substring` on `paper`. */
-export async function getTextBox(paper, substring) {
+export async function getTextBox(paper: Paper, substring: string) {
   const line = paper.texts.find(({ text }) => text.includes(substring));
+  if (!line) throw new Error(`No text on the paper contains "${substring}"`);
   const font = createFont(await getDrawingContext(), line);
   const prefix = line.text.slice(0, line.text.indexOf(substring));
   const x = line.x + (prefix ? font.getTextWidth(prefix) : 0);
