@@ -1,19 +1,23 @@
-import { expect } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { getVisibleText, pressButton } from './app';
 
-export async function deleteAllData(page) {
+export async function deleteAllData(page: Page) {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Delete all data' }).click();
   await pressButton(page, 'Delete all');
   await expect(getVisibleText(page, 'All data has been deleted')).toBeVisible();
 }
 
-/** Returns the path of the downloaded backup. */
-export async function createBackup(page, passphrase) {
+export async function openBackupDialog(page: Page, passphrase: string) {
   await page.goto('/settings');
   await page.getByRole('button', { name: 'Back up' }).click();
   await page.getByLabel('Passphrase', { exact: true }).fill(passphrase);
   await page.getByLabel('Repeat passphrase').fill(passphrase);
+}
+
+/** Returns the path of the downloaded backup. */
+export async function createBackup(page: Page, passphrase: string) {
+  await openBackupDialog(page, passphrase);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     pressButton(page, 'Create backup'),
@@ -21,7 +25,7 @@ export async function createBackup(page, passphrase) {
   return download.path();
 }
 
-export async function submitRestore(page, backupPath, passphrase) {
+export async function submitRestore(page: Page, backupPath: string, passphrase: string) {
   await page.goto('/settings');
   const [fileChooser] = await Promise.all([
     page.waitForEvent('filechooser'),
