@@ -64,7 +64,7 @@ export function RedactedIdPicture() {
 }
 
 const styles = StyleSheet.create({
-  picture: { width: 184, height: 114, marginVertical: 8 },
+  picture: { width: 184, height: 114, marginTop: 8, marginBottom: 16 },
   card: { position: 'absolute', width: '100%', height: '100%', borderRadius: radii.control },
   backCard: { opacity: 0.55, transform: [{ rotate: '6deg' }] },
   frontCard: { padding: 13, gap: 11, overflow: 'hidden', transform: [{ rotate: '-4deg' }] },
@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
   stamp: {
     position: 'absolute',
     right: -36,
-    bottom: -12,
+    bottom: -18,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 5,

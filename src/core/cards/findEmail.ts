@@ -14,7 +14,6 @@ const WEBSITE = new RegExp(
 const SHARED_MAILBOX =
   /^(?:info|contact|office|sales|hello|admin|mail|support|enquiries|service)@/i;
 const MISREAD_INITIAL_L = /^[I1](?!nfo)(?=[a-z.])/;
-const MISREAD_LETTER = /\d|[a-z]I|^I[a-z]/;
 const MISREAD_AT_SIGN = /\w\w[aegoOQ08?]$/;
 const MIN_REPAIR_LENGTH = 3;
 
@@ -101,7 +100,7 @@ export function repairEmail(email: string, printedText: string): string {
     .reduce((address, word) => {
       const start = mergeLookalikes(address.toLowerCase()).indexOf(mergeLookalikes(word));
       const end = start + word.length;
-      const isMisread = start >= 0 && MISREAD_LETTER.test(address.slice(start, end));
+      const isMisread = start >= 0 && address.slice(start, end).toLowerCase() !== word;
       return isMisread ? address.slice(0, start) + word + address.slice(end) : address;
     }, withInitial);
 }

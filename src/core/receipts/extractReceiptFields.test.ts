@@ -49,6 +49,7 @@ describe('merchant', () => {
       'Brightmoor\nRiverside Shopping Centre\n8 Quay Road',
       'Brightmoor',
     ],
+    ['is not a column heading', 'Copper Kettle\nPrice Inc. VAT', 'Copper Kettle'],
     ['is not an item', 'Brightmoor\n18/12/2024\nCoffee\t3.20', 'Brightmoor'],
     ['may be Japanese', '領収書\n青葉ストア\n東京都中央区1-2-3', '青葉ストア'],
   ])('%s', (_, text, expected) => {

@@ -39,7 +39,8 @@ const MIN_LETTER_COUNT = 2;
 const MAX_SHORT_LETTER_COUNT = 3;
 const MIN_CERTAIN_CONFIDENCE = 0.8;
 const REGISTRATION_NUMBER = /\([^()]{0,16}(?:\d[A-Z]?){5}.*|[A-Z]{0,2}\d{5,14}-?[A-Z]\)?$/;
-const LABELED_VALUE = /:|^\W?company\b/i;
+// "Company No" and "Inc. Tax" only look like legal forms.
+const LABEL = /:|^\W?company\b|\binc\W{0,2}(?:tax|gst|vat)/i;
 const BRANCH_NUMBER = /# ?\d+$/;
 const DECORATION = /^[\s*=~_<>.:,!-]{1,40}|[\s*=~_<>:,!-]{1,40}$/g;
 const LINE_CONTINUATION = /(?:&|\band|\bthe|\([^()]{1,20})\n|\n(?:&|and\b)/i;
@@ -56,7 +57,7 @@ function cleanName(text: string): string {
 }
 
 function canBeName(name: string): boolean {
-  if (LABELED_VALUE.test(name)) return false;
+  if (LABEL.test(name)) return false;
   if (hasLegalForm(name)) return true;
   return (
     countLetters(name) >= Math.max(MIN_LETTER_COUNT, countDigits(name) + 1) &&
