@@ -8,6 +8,7 @@ test('a page fails, instead of showing no faces, when the face weights are missi
   context,
 }) => {
   await context.route('**/blazeface.bin', (route) => route.fulfill({ status: 404 }));
+  await page.goto('/');
 
   await importScan(page, { photos: [await drawPhoto(ID_FRONT)] });
 
