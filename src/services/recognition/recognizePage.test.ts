@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { rotateBox, rotateSize } from '@/core/geometry';
 import { getPageText, rotateBlocks } from '@/core/recognition';
 import { createStandInEngines, createTextBlock } from '../../../test/standIns/recognition';
-import { recognizePage } from './recognizePage';
+import { prefetchRecognition, recognizePage } from './recognizePage';
 
 const CARD = { uri: 'card.jpg', width: 1280, height: 800 };
 const OPTIONS = { mode: 'id', allowRotation: true };
@@ -129,4 +129,27 @@ it.each(['faceDetector', 'barcodeDetector'])('rejects when only the %s fails', a
   const engines = { ...createStandInEngines({ textBlocks: BLOCKS }), [name]: failingDetector };
 
   await expect(recognizePage(engines, CARD, OPTIONS)).rejects.toThrow('Model not loaded');
+});
+
+describe('after a prefetch', () => {
+  it('does not call the engines again', async () => {
+    const engines = createStandInEngines({ textBlocks: BLOCKS });
+    await prefetchRecognition(engines, CARD, 'id');
+    engines.setFailure(new Error('Unexpected call'));
+
+    const { recognition } = await recognizePage(engines, CARD, OPTIONS);
+
+    expect(recognition.textBlocks).toHaveLength(BLOCKS.length);
+  });
+
+  it('starts afresh if the prefetch failed', async () => {
+    const engines = createStandInEngines({ textBlocks: BLOCKS });
+    engines.setFailure(new Error('Model not loaded'));
+    await prefetchRecognition(engines, CARD, 'id');
+    engines.setFailure(null);
+
+    const { recognition } = await recognizePage(engines, CARD, OPTIONS);
+
+    expect(recognition.textBlocks).toHaveLength(BLOCKS.length);
+  });
 });

@@ -23,6 +23,11 @@ interface RecognizedPage {
   recognition: PageRecognition;
 }
 
+const MAX_PREFETCHED_PAGE_COUNT = 4;
+
+/** By image URI. An edited page gets a new file, so an entry never goes out of date. */
+const prefetchedPages = new Map<string, Promise<RecognizedPage>>();
+
 async function recognizeUprightPage(
   { ocrEngine, faceDetector, barcodeDetector }: RecognitionEngines,
   image: SourceImage,
@@ -58,13 +63,29 @@ async function recognizeUprightPage(
   };
 }
 
+/** Starts a recognition whose result the next `recognizePage` call for `image` takes over. */
+export async function prefetchRecognition(
+  engines: RecognitionEngines,
+  image: SourceImage,
+  mode: ScanMode,
+): Promise<void> {
+  if (prefetchedPages.has(image.uri)) return;
+  const [oldestUri] = prefetchedPages.keys();
+  if (prefetchedPages.size === MAX_PREFETCHED_PAGE_COUNT) prefetchedPages.delete(oldestUri);
+  const page = recognizeUprightPage(engines, image, mode);
+  prefetchedPages.set(image.uri, page);
+  await page.catch(() => prefetchedPages.delete(image.uri));
+}
+
 /** A page that may not be rotated is still read upright, since the engines find the most that way. */
 export async function recognizePage(
   engines: RecognitionEngines,
   image: SourceImage,
   { mode, allowRotation }: RecognizePageOptions,
 ): Promise<RecognizedPage> {
-  const page = await recognizeUprightPage(engines, image, mode);
+  const prefetchedPage = prefetchedPages.get(image.uri);
+  prefetchedPages.delete(image.uri);
+  const page = await (prefetchedPage ?? recognizeUprightPage(engines, image, mode));
   if (allowRotation) return page;
   return {
     quarterTurns: 0,
