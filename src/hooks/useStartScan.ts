@@ -1,7 +1,8 @@
+import { randomUUID } from 'expo-crypto';
 import { router } from 'expo-router';
 import type { ScanMode } from '@/core/model';
 import { createDraft, pickDraftPhotos } from '@/services/drafts';
-import { enqueuePickedPhotos } from '@/store/photoQueueStore';
+import { cancelPhotoQueue, enqueuePickedPhotos } from '@/store/photoQueueStore';
 import { useStorageMutation } from './useStorageMutation';
 
 /** Starts a new scan. An unfinished scan is a draft of its own, so it is left as it is. */
@@ -14,8 +15,17 @@ export function useStartScan() {
   const photoImport = useStorageMutation(async (storage, mode: ScanMode) => {
     const sources = await pickDraftPhotos(mode);
     if (sources.length === 0) return;
-    const draftId = await createDraft(storage, mode);
+    // The first photo is decoded while the draft is being committed. The database runs queries in
+    // order, so the queue cannot read the draft before it exists.
+    const draftId = randomUUID();
+    const draftCreation = createDraft(storage, mode, draftId);
     enqueuePickedPhotos(draftId, sources);
+    try {
+      await draftCreation;
+    } catch (error) {
+      cancelPhotoQueue(draftId);
+      throw error;
+    }
     router.navigate({ pathname: '/review', params: { draftId } });
   });
 

@@ -1,6 +1,7 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { transfer } from 'comlink';
 import type { EncodedImage } from '@/core/photos';
-import { codecWorker, encodePixels } from '@/platform/codecWorker/client';
+import { codecWorker } from '@/platform/codecWorker/client';
 import { createImage, readPixels } from './pixels';
 
 /** Decodes an image file into pixels, which the caller disposes of. */
@@ -12,5 +13,8 @@ export async function decodeImage(bytes: Uint8Array<ArrayBuffer>): Promise<SkIma
 
 /** Encodes `image` without EXIF data or a thumbnail. `quality` is 1–100. */
 export async function encodeJpeg(image: SkImage, quality: number): Promise<EncodedImage> {
-  return encodePixels(readPixels(image), quality);
+  const pixels = readPixels(image);
+  return codecWorker.run((codec) =>
+    codec.encodeJpeg(transfer(pixels, [pixels.data.buffer]), quality),
+  );
 }

@@ -1,6 +1,6 @@
 import { DETECTION_SIZE, type RgbaImage } from '@/core/edges';
-import { ORIGINAL_JPEG_QUALITY, type PhotoFile } from '@/core/photos';
-import { codecWorker, encodePixels } from '@/platform/codecWorker/client';
+import type { PhotoFile } from '@/core/photos';
+import { codecWorker, photoCodecWorker } from '@/platform/codecWorker/client';
 import { readLocalUri } from '@/platform/readLocalUri';
 import { createImage } from './pixels';
 import type { DecodedPhoto } from './types';
@@ -11,11 +11,11 @@ import type { DecodedPhoto } from './types';
 export const MAX_PHOTO_MEGAPIXELS = 200;
 
 export async function decodePhoto(file: PhotoFile): Promise<DecodedPhoto> {
-  const pixels = await codecWorker.run((codec) => codec.decodePhoto(file));
-  if (!pixels) throw new Error(`Decoding failed for a photo of format ${file.format}`);
+  const photo = await photoCodecWorker.run((codec) => codec.decodePhoto(file));
+  if (!photo) throw new Error(`Decoding failed for a photo of format ${file.format}`);
   return {
-    image: createImage(pixels),
-    encodeOriginal: () => encodePixels(pixels, ORIGINAL_JPEG_QUALITY),
+    image: createImage(photo.pixels),
+    encodeOriginal: () => photoCodecWorker.run((codec) => codec.encodePhoto(photo.id)),
   };
 }
 

@@ -11,6 +11,7 @@ import {
 import { waitFor } from '@/core/task';
 import type { PageRegion } from './pageShader';
 import { analyzePage, renderAnalyzedPage, type PageAppearance } from './renderPage';
+import { preloadTexture } from './renderShader';
 import { createPixelSource, sampleQuad } from './sampling';
 import { loadImage, runWithDisposalAsync } from './toolkit';
 import type { DecodedPhoto } from './types';
@@ -44,11 +45,12 @@ function createPagePixelSource({ photo, corners, size }: PageRegion): PixelSourc
   };
 }
 
-export async function extractPage(
+async function extractPage(
   photo: SkImage,
   { mode, detectEdges, appearance = DEFAULT_APPEARANCE, onStep }: ImportOptions,
 ): Promise<Omit<ImportedPhoto, 'original'>> {
   onStep?.('edges');
+  preloadTexture(photo);
   const corners = (detectEdges ? findPageCorners(createPixelSource(photo)) : null) ?? FULL_FRAME;
   await waitFor(0);
   onStep?.('render');
@@ -65,10 +67,16 @@ export async function extractPage(
 }
 
 /** Turns a photo into a page, and disposes of `photo.image`. */
-export function processPhoto(photo: DecodedPhoto, options: ImportOptions): Promise<ImportedPhoto> {
+export function processPhoto(
+  photo: DecodedPhoto,
+  pendingOptions: ImportOptions | Promise<ImportOptions>,
+): Promise<ImportedPhoto> {
   return runWithDisposalAsync(async (track) => {
+    const image = track(photo.image);
     const original = photo.encodeOriginal();
-    const extractedPage = extractPage(track(photo.image), options);
+    const extractedPage = Promise.resolve(pendingOptions).then((options) =>
+      extractPage(image, options),
+    );
     // The image must outlive both tasks, even if one of them fails early.
     await Promise.allSettled([original, extractedPage]);
     return { original: await original, ...(await extractedPage) };

@@ -1,9 +1,12 @@
 import { Skia } from '@shopify/react-native-skia';
 import { afterEach, expect, it, vi } from 'vitest';
+import { FULL_FRAME } from '@/core/geometry';
+import { createImage } from './pixels';
 import { renderShader } from './renderShader';
+import { createQuadShader } from './sampling';
 import { readPixels, runWithDisposalAsync } from './toolkit';
 
-/** Taller than one band. */
+/** Taller than one tile. */
 const SIZE = { width: 2, height: 700 };
 
 function throwContextError(): never {
@@ -33,4 +36,18 @@ it.each([
   });
 
   expect(new Set(data)).toEqual(new Set([255]));
+});
+
+it('joins its tiles without a seam', async () => {
+  const size = { width: 700, height: 600 };
+  const data = new Uint8Array(size.width * size.height * 4).map((_, index) =>
+    index % 4 === 3 ? 255 : index % 251,
+  );
+
+  const output = await runWithDisposalAsync(async (track) => {
+    const shader = track(createQuadShader(track(createImage({ ...size, data })), FULL_FRAME, size));
+    return readPixels(track(await renderShader(shader, size, size)));
+  });
+
+  expect(output.data.findIndex((value, index) => value !== data[index])).toBe(-1);
 });

@@ -1,14 +1,22 @@
-import { Skia, type SkImage, type SkShader, type SkSurface } from '@shopify/react-native-skia';
+import {
+  Skia,
+  type SkCanvas,
+  type SkImage,
+  type SkRect,
+  type SkShader,
+  type SkSurface,
+} from '@shopify/react-native-skia';
 import type { RgbaImage } from '@/core/edges';
-import type { Size } from '@/core/geometry';
+import { FULL_FRAME, type Size } from '@/core/geometry';
 import { waitFor } from '@/core/task';
 import { runWithDisposal, runWithDisposalAsync } from './disposal';
-import { BYTES_PER_PIXEL, createCpuSurface, createImage, readArea } from './pixels';
-import { fillRect } from './sampling';
+import { BYTES_PER_PIXEL, createCpuSurface, createImage, getImageSize, readArea } from './pixels';
+import { createQuadShader, fillRect } from './sampling';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
 const MAX_TEXTURE_SIDE = 4096;
-const GPU_BAND_HEIGHT = 512;
+/** Small, because CanvasKit rebuilds the mipmaps of the whole surface before every read. */
+const GPU_TILE_SIDE = 512;
 const CPU_BAND_HEIGHT = 128;
 const PROBE_RECT = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -17,9 +25,33 @@ let gpuSurface: SkSurface | null = null;
 
 function getGpuSurface(): SkSurface | null {
   try {
-    return (gpuSurface ??= Skia.Surface.MakeOffscreen(MAX_TEXTURE_SIDE, GPU_BAND_HEIGHT));
+    return (gpuSurface ??= Skia.Surface.MakeOffscreen(GPU_TILE_SIDE, GPU_TILE_SIDE));
   } catch {
     return null;
+  }
+}
+
+function fitsTexture({ width, height }: Size): boolean {
+  return Math.max(width, height) <= MAX_TEXTURE_SIDE;
+}
+
+/** Starts uploading `image`, so that the GPU receives it while JavaScript does other work. */
+export function preloadTexture(image: SkImage): void {
+  const surface = fitsTexture(getImageSize(image)) ? getGpuSurface() : null;
+  if (!surface) return;
+  try {
+    // Skia uploads an image when it is first drawn, and keeps the texture until its disposal.
+    runWithDisposal((track) =>
+      fillRect(
+        surface.getCanvas(),
+        PROBE_RECT,
+        track(createQuadShader(image, FULL_FRAME, PROBE_RECT)),
+      ),
+    );
+    surface.flush();
+  } catch {
+    // The context is lost; the next render opens a new one.
+    gpuSurface = null;
   }
 }
 
@@ -35,23 +67,35 @@ function isSurfaceWorking(surface: SkSurface): boolean {
   );
 }
 
-async function renderInBands(
+function renderTile(canvas: SkCanvas, shader: SkShader, tile: SkRect, output: RgbaImage): void {
+  canvas.save();
+  canvas.translate(-tile.x, -tile.y);
+  fillRect(canvas, tile, shader);
+  canvas.restore();
+  const { data } = readArea(canvas, tile);
+  const rowLength = tile.width * BYTES_PER_PIXEL;
+  for (let row = 0; row < tile.height; row++) {
+    const outputOffset = ((tile.y + row) * output.width + tile.x) * BYTES_PER_PIXEL;
+    output.data.set(data.subarray(row * rowLength, (row + 1) * rowLength), outputOffset);
+  }
+}
+
+async function renderInTiles(
   surface: SkSurface,
   shader: SkShader,
   { width, height }: Size,
 ): Promise<RgbaImage> {
   const canvas = surface.getCanvas();
-  const data = new Uint8Array(width * height * BYTES_PER_PIXEL);
-  for (let top = 0; top < height; top += surface.height()) {
+  const output = { width, height, data: new Uint8Array(width * height * BYTES_PER_PIXEL) };
+  for (let y = 0; y < height; y += surface.height()) {
     await waitFor(0);
-    const bandSize = { width, height: Math.min(surface.height(), height - top) };
-    canvas.save();
-    canvas.translate(0, -top);
-    fillRect(canvas, { x: 0, y: top, ...bandSize }, shader);
-    canvas.restore();
-    data.set(readArea(canvas, bandSize).data, top * width * BYTES_PER_PIXEL);
+    const tileHeight = Math.min(surface.height(), height - y);
+    for (let x = 0; x < width; x += surface.width()) {
+      const tileWidth = Math.min(surface.width(), width - x);
+      renderTile(canvas, shader, { x, y, width: tileWidth, height: tileHeight }, output);
+    }
   }
-  return { width, height, data };
+  return output;
 }
 
 /** Returns null when there is no GPU, or its context has been lost. */
@@ -59,7 +103,7 @@ async function renderOnGpu(shader: SkShader, size: Size): Promise<RgbaImage | nu
   const surface = getGpuSurface();
   if (!surface) return null;
   try {
-    const pixels = await renderInBands(surface, shader, size);
+    const pixels = await renderInTiles(surface, shader, size);
     if (isSurfaceWorking(surface)) return pixels;
   } catch {
     // Reading fails once Skia has noticed the loss, which is handled in the same way.
@@ -71,22 +115,20 @@ async function renderOnGpu(shader: SkShader, size: Size): Promise<RgbaImage | nu
 function renderOnCpu(shader: SkShader, size: Size): Promise<RgbaImage> {
   return runWithDisposalAsync((track) => {
     const surface = track(createCpuSurface({ width: size.width, height: CPU_BAND_HEIGHT }));
-    return renderInBands(surface, shader, size);
+    return renderInTiles(surface, shader, size);
   });
 }
 
 /**
  * Evaluates `shader`, whose largest input image has `inputSize`, into an image that the caller
- * disposes of. It works in horizontal bands and lets the UI handle events between them.
+ * disposes of. It works in tiles and lets the UI handle events between their rows.
  */
 export async function renderShader(
   shader: SkShader,
   inputSize: Size,
   outputSize: Size,
 ): Promise<SkImage> {
-  const fitsGpu = [inputSize, outputSize].every(
-    ({ width, height }) => Math.max(width, height) <= MAX_TEXTURE_SIDE,
-  );
+  const fitsGpu = [inputSize, outputSize].every(fitsTexture);
   const gpuPixels = fitsGpu ? await renderOnGpu(shader, outputSize) : null;
   return createImage(gpuPixels ?? (await renderOnCpu(shader, outputSize)));
 }

@@ -4,5 +4,9 @@ export const DRAFT_QUERY_KEY = 'draft';
 
 /** Resolves once the open draft shows the latest commit. */
 export function refetchDraft(): Promise<void> {
-  return queryClient.refetchQueries({ queryKey: [STORAGE_QUERY_KEY, DRAFT_QUERY_KEY] });
+  // A commit cancels earlier fetches, so a running fetch is up to date and need not be restarted.
+  return queryClient.refetchQueries(
+    { queryKey: [STORAGE_QUERY_KEY, DRAFT_QUERY_KEY] },
+    { cancelRefetch: false },
+  );
 }

@@ -21,6 +21,9 @@ import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { ReviewNotices } from './ReviewNotices';
 import { SortablePageStrip } from './SortablePageStrip';
 
+/** Long enough for the first page to be displayed before the engines compete for the CPU. */
+const RECOGNITION_WARM_UP_DELAY_MS = 150;
+
 interface DraftReviewProps {
   draft: Draft;
   /** The user has already confirmed in Capture that the ID has no back. */
@@ -37,10 +40,11 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
   const pageCount = useDraftPageCount(draft);
   const isImporting = usePhotoQueue(draft.id).controller !== null;
 
-  // Loading the engines any earlier would delay the first page.
   const hasPages = page !== undefined;
   useEffect(() => {
-    if (hasPages) void warmUpRecognition();
+    if (!hasPages) return;
+    const timer = setTimeout(() => void warmUpRecognition(), RECOGNITION_WARM_UP_DELAY_MS);
+    return () => clearTimeout(timer);
   }, [hasPages]);
 
   const requestNewPage = () => setPhotoRequest({});

@@ -1,9 +1,9 @@
 import { Image } from 'expo-image';
-import { StyleSheet } from 'react-native';
-import { EmptyState, LoadingState, ScrollContent } from '@/components/ui';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { EmptyState, ScrollContent } from '@/components/ui';
 import { messages } from '@/i18n';
 import { usePhotoQueue } from '@/store/photoQueueStore';
-import { GUTTER } from '@/theme';
+import { GUTTER, usePalette } from '@/theme';
 
 interface EmptyDraftProps {
   draftId: string;
@@ -12,6 +12,7 @@ interface EmptyDraftProps {
 
 /** Fills the page area while the draft has no stored page. */
 export function EmptyDraft({ draftId, onAddPage }: EmptyDraftProps) {
+  const palette = usePalette();
   const { photos, pauseReason } = usePhotoQueue(draftId);
   if (photos.length === 0) {
     return (
@@ -24,7 +25,17 @@ export function EmptyDraft({ draftId, onAddPage }: EmptyDraftProps) {
       </ScrollContent>
     );
   }
-  if (!pauseReason) return <LoadingState />;
+  if (!pauseReason) {
+    // Unlike Paper's, this indicator never animates on the JavaScript thread, which the import needs.
+    return (
+      <ActivityIndicator
+        size="large"
+        color={palette.onViewer}
+        aria-label={messages.common.loading}
+        style={styles.content}
+      />
+    );
+  }
   const { uri, name } = photos[0].source;
   return (
     <Image
@@ -32,11 +43,11 @@ export function EmptyDraft({ draftId, onAddPage }: EmptyDraftProps) {
       accessibilityLabel={name}
       cachePolicy="none"
       contentFit="contain"
-      style={styles.photo}
+      style={styles.content}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, margin: GUTTER },
+  content: { flex: 1, margin: GUTTER },
 });

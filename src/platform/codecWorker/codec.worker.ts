@@ -1,53 +1,98 @@
 import { expose, transfer } from 'comlink';
 import type { RgbaImage } from '@/core/edges';
 import { limitSize, type Size } from '@/core/geometry';
-import { getStoredPhotoSize, type PhotoFile } from '@/core/photos';
+import {
+  getStoredPhotoSize,
+  ORIGINAL_JPEG_QUALITY,
+  type EncodedImage,
+  type PhotoFile,
+} from '@/core/photos';
 import { createContext } from '@modules/recognition/src/web/canvas';
 
 type Bytes = Uint8Array<ArrayBuffer>;
+type Context = OffscreenCanvasRenderingContext2D;
+
+/** Above this scale, bilinear sampling reads every source pixel, so mipmaps only cost time. */
+const MIN_BILINEAR_SCALE = 0.5;
+
+/** Each photo's canvas, kept from `decodePhoto` to `encodePhoto` to save copying its pixels back. */
+const photoContexts = new Map<number, Context>();
+let nextPhotoId = 0;
 
 /** Frees the canvas's pixels without waiting for garbage collection. */
-function releaseContext({ canvas }: OffscreenCanvasRenderingContext2D): void {
+function releaseContext({ canvas }: Context): void {
   canvas.width = 0;
 }
 
-/** Returns upright sRGB pixels on a white background, or null if `source` cannot be decoded. */
-async function rasterizeSource(
+/** Draws `source` upright, in sRGB and on white. Returns null if it cannot be decoded. */
+async function drawSource(
   source: Blob | ImageData,
   getOutputSize: (size: Size) => Size,
-): Promise<RgbaImage | null> {
+): Promise<Context | null> {
   const bitmap = await createImageBitmap(source).catch(() => null);
   if (!bitmap) return null;
   const { width, height } = getOutputSize(bitmap);
   const context = createContext({ width, height });
+  if (width / bitmap.width > MIN_BILINEAR_SCALE) context.imageSmoothingQuality = 'low';
   context.drawImage(bitmap, 0, 0, width, height);
-  const { buffer } = context.getImageData(0, 0, width, height).data;
   bitmap.close();
+  return context;
+}
+
+async function drawPhoto({ bytes, format }: PhotoFile): Promise<Context | null> {
+  const context = await drawSource(new Blob([bytes]), getStoredPhotoSize);
+  if (context || format !== 'heic') return context;
+  // Only Safari decodes HEIC itself.
+  const { decodeHeic } = await import('./decodeHeic');
+  const imageData = await decodeHeic(bytes);
+  return imageData && drawSource(imageData, getStoredPhotoSize);
+}
+
+function readPixels(context: Context): RgbaImage {
+  const { width, height } = context.canvas;
+  const { buffer } = context.getImageData(0, 0, width, height).data;
+  return { width, height, data: new Uint8Array(buffer) };
+}
+
+async function encodeAndRelease(context: Context, quality: number): Promise<EncodedImage> {
+  const { width, height } = context.canvas;
+  const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
   releaseContext(context);
-  return transfer({ width, height, data: new Uint8Array(buffer) }, [buffer]);
+  const buffer = await blob.arrayBuffer();
+  return transfer({ width, height, bytes: new Uint8Array(buffer) }, [buffer]);
 }
 
 const codec = {
-  decodeImage: (bytes: Bytes, maxSide = Infinity) =>
-    rasterizeSource(new Blob([bytes]), (size) => limitSize(size, maxSide)),
-
-  async decodePhoto({ bytes, format }: PhotoFile): Promise<RgbaImage | null> {
-    const pixels = await rasterizeSource(new Blob([bytes]), getStoredPhotoSize);
-    if (pixels || format !== 'heic') return pixels;
-    // Only Safari decodes HEIC itself.
-    const { decodeHeic } = await import('./decodeHeic');
-    const imageData = await decodeHeic(bytes);
-    return imageData && rasterizeSource(imageData, getStoredPhotoSize);
+  async decodeImage(bytes: Bytes, maxSide = Infinity): Promise<RgbaImage | null> {
+    const context = await drawSource(new Blob([bytes]), (size) => limitSize(size, maxSide));
+    if (!context) return null;
+    const pixels = readPixels(context);
+    releaseContext(context);
+    return transfer(pixels, [pixels.data.buffer]);
   },
 
-  async encodeJpeg({ width, height, data }: RgbaImage, quality: number): Promise<Bytes> {
+  /** The photo stays in memory until its `id` is passed to `encodePhoto`. */
+  async decodePhoto(file: PhotoFile): Promise<{ id: number; pixels: RgbaImage } | null> {
+    const context = await drawPhoto(file);
+    if (!context) return null;
+    const id = nextPhotoId++;
+    photoContexts.set(id, context);
+    const pixels = readPixels(context);
+    return transfer({ id, pixels }, [pixels.data.buffer]);
+  },
+
+  encodePhoto(id: number): Promise<EncodedImage> {
+    const context = photoContexts.get(id);
+    if (!context) throw new Error(`No decoded photo has id ${id}`);
+    photoContexts.delete(id);
+    return encodeAndRelease(context, ORIGINAL_JPEG_QUALITY);
+  },
+
+  encodeJpeg({ width, height, data }: RgbaImage, quality: number): Promise<EncodedImage> {
     const context = createContext({ width, height });
     const clampedData = new Uint8ClampedArray(data.buffer as ArrayBuffer);
     context.putImageData(new ImageData(clampedData, width, height), 0, 0);
-    const blob = await context.canvas.convertToBlob({ type: 'image/jpeg', quality: quality / 100 });
-    releaseContext(context);
-    const buffer = await blob.arrayBuffer();
-    return transfer(new Uint8Array(buffer), [buffer]);
+    return encodeAndRelease(context, quality);
   },
 };
 

@@ -33,10 +33,15 @@ export async function addDraftPhoto(
   { draftId, pageId, source, replacedPageId }: DraftPhoto,
   { signal }: TaskOptions = {},
 ): Promise<void> {
-  const draft = await requireDraft(storage.database, draftId);
-  const { mode } = draft;
-  const appearance = getInheritedAppearance(draft, replacedPageId);
-  const photo = await importPhoto(source, { mode, detectEdges: true, appearance });
+  const pendingOptions = requireDraft(storage.database, draftId).then((draft) => ({
+    mode: draft.mode,
+    detectEdges: true,
+    appearance: getInheritedAppearance(draft, replacedPageId),
+  }));
+  const [{ mode }, photo] = await Promise.all([
+    pendingOptions,
+    importPhoto(source, pendingOptions),
+  ]);
 
   await withNewImages(storage, async (writeImage) => {
     const [originalPath, renderedFiles] = await Promise.all([
@@ -44,6 +49,8 @@ export async function addDraftPhoto(
       writeRenderedPage(writeImage, photo.page),
     ]);
     throwIfAborted(signal);
+    // The file store caches the URI, which Review needs as soon as the commit ends.
+    storage.files.getUri(renderedFiles.processedPath).catch(() => undefined);
     await commitDraftChange(storage, draftId, async (tx, { pages }) => {
       const replacedPage = pages.find((page) => page.id === replacedPageId);
       if (replacedPage) {

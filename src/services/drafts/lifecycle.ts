@@ -17,8 +17,7 @@ import { messages } from '@/i18n';
 import { commitRows, type AppStorage } from '../storage';
 import { getPageImage } from './pageImage';
 
-function buildDraft(mode: ScanMode, scanId: string | null, savedPages: Page[]): Draft {
-  const id = randomUUID();
+function buildDraft(id: string, mode: ScanMode, scanId: string | null, savedPages: Page[]): Draft {
   const pages = savedPages.map((page) => ({
     ...getPageImage(page),
     id: page.id,
@@ -31,12 +30,15 @@ function buildDraft(mode: ScanMode, scanId: string | null, savedPages: Page[]): 
 }
 
 /** Starts an empty draft and returns its id. Earlier drafts that hold unsaved work are kept. */
-export function createDraft(storage: AppStorage, mode: ScanMode): Promise<string> {
+export function createDraft(
+  storage: AppStorage,
+  mode: ScanMode,
+  draftId = randomUUID(),
+): Promise<string> {
   return commitRows(storage, async (tx) => {
     await deleteUnusedDrafts(tx);
-    const draft = buildDraft(mode, null, []);
-    await insertDraft(tx, draft);
-    return draft.id;
+    await insertDraft(tx, buildDraft(draftId, mode, null, []));
+    return draftId;
   });
 }
 
@@ -49,7 +51,7 @@ export function openScanDraft(storage: AppStorage, scanId: string): Promise<stri
 
     const scan = await getScan(tx, scanId);
     if (!scan) throw new UserFacingError(messages.review.unavailable);
-    const draft = buildDraft(scan.mode, scanId, await listPages(tx, scanId));
+    const draft = buildDraft(randomUUID(), scan.mode, scanId, await listPages(tx, scanId));
     await insertDraft(tx, draft);
     return draft.id;
   });

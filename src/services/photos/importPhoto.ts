@@ -10,10 +10,13 @@ export interface PhotoSource {
   name: string;
 }
 
-/** Makes a page from a photo. A file that cannot be used throws a `UserFacingError` that names it. */
+/**
+ * Makes a page from a photo. A file that cannot be used throws a `UserFacingError` that names it.
+ * Decoding does not wait for `options` to resolve.
+ */
 export function importPhoto(
   { uri, name }: PhotoSource,
-  options: ImportOptions,
+  options: ImportOptions | Promise<ImportOptions>,
 ): Promise<ImportedPhoto> {
   function throwUnreadable(cause: unknown): never {
     // On phones, decoding writes to the cache. The caller keeps the photo and retries a full disk.
