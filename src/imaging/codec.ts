@@ -1,7 +1,8 @@
 import { ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
+import type { RgbaImage } from '@/core/edges';
 import type { EncodedImage } from '@/core/photos';
-import { runWithDisposal } from './disposal';
-import { getImageSize } from './pixels';
+import { runWithDisposal, runWithDisposalAsync } from './disposal';
+import { createImage, getImageSize } from './pixels';
 
 /** Decodes an image file into pixels, which the caller disposes of. */
 export async function decodeImage(bytes: Uint8Array<ArrayBuffer>): Promise<SkImage> {
@@ -18,4 +19,9 @@ export async function decodeImage(bytes: Uint8Array<ArrayBuffer>): Promise<SkIma
 export async function encodeJpeg(image: SkImage, quality: number): Promise<EncodedImage> {
   const bytes = image.encodeToBytes(ImageFormat.JPEG, quality);
   return { ...getImageSize(image), bytes: new Uint8Array(bytes) };
+}
+
+/** `encodeJpeg` for an array. It takes ownership of `pixels.data`. */
+export function encodePixels(pixels: RgbaImage, quality: number): Promise<EncodedImage> {
+  return runWithDisposalAsync((track) => encodeJpeg(track(createImage(pixels)), quality));
 }

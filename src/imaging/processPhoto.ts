@@ -10,7 +10,7 @@ import {
 } from '@/core/photos';
 import { waitFor } from '@/core/task';
 import type { PageRegion } from './pageShader';
-import { analyzePage, renderAnalyzedPage, type PageAppearance } from './renderPage';
+import { analyzePage, drawPage, encodePage, type PageAppearance } from './renderPage';
 import { preloadTexture } from './renderShader';
 import { createPixelSource, sampleQuad } from './sampling';
 import { loadImage, runWithDisposalAsync } from './toolkit';
@@ -55,14 +55,18 @@ async function extractPage(
   await waitFor(0);
   onStep?.('render');
   const analyzedPage = analyzePage(photo, corners, mode);
+  const pixels = await drawPage(analyzedPage, appearance);
+  // In the browser, a worker encodes the page during the quality check.
+  const page = encodePage(pixels);
+  const qualityIssues = findQualityIssues(
+    createPagePixelSource(analyzedPage),
+    analyzedPage.sample,
+    mode,
+  );
   return {
     adjustments: { corners, shadowRemoved: appearance.shadowRemoved, filter: appearance.filter },
-    page: await renderAnalyzedPage(analyzedPage, appearance),
-    qualityIssues: findQualityIssues(
-      createPagePixelSource(analyzedPage),
-      analyzedPage.sample,
-      mode,
-    ),
+    page: await page,
+    qualityIssues,
   };
 }
 

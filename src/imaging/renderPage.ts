@@ -7,15 +7,15 @@ import {
   estimateIllumination,
   limitPixelCount,
   UNIFORM_ILLUMINATION,
-  type EncodedImage,
   type Illumination,
   type RenderedPage,
 } from '@/core/photos';
+import { encodePixels } from './codec';
 import { createPageShader, type PageRegion } from './pageShader';
 import { createImage } from './pixels';
 import { renderShader } from './renderShader';
 import { sampleQuad } from './sampling';
-import { encodeJpeg, getImageSize, loadImage, runWithDisposalAsync } from './toolkit';
+import { getImageSize, loadImage, runWithDisposalAsync } from './toolkit';
 
 const PAGE_JPEG_QUALITY = 90;
 const PREVIEW_JPEG_QUALITY = 80;
@@ -36,7 +36,10 @@ export function analyzePage(photo: SkImage, corners: Quad, mode: ScanMode): Anal
   return { photo, corners, size, sample, illumination: estimateIllumination(sample, mode) };
 }
 
-function drawPage(page: AnalyzedPage, { shadowRemoved, filter }: PageAppearance): Promise<SkImage> {
+export function drawPage(
+  page: AnalyzedPage,
+  { shadowRemoved, filter }: PageAppearance,
+): Promise<RgbaImage> {
   // Thresholding an uncorrected page would make its shadows black and lose the text in them.
   const isCorrected = shadowRemoved || filter === 'blackAndWhite';
   const illumination = isCorrected ? page.illumination : UNIFORM_ILLUMINATION;
@@ -46,23 +49,14 @@ function drawPage(page: AnalyzedPage, { shadowRemoved, filter }: PageAppearance)
   });
 }
 
-function encodeThumbnail(pageImage: SkImage): Promise<EncodedImage> {
-  return runWithDisposalAsync((track) => {
-    const size = limitPixelCount(getImageSize(pageImage), THUMBNAIL_PIXEL_COUNT);
-    const thumbnail = track(createImage(sampleQuad(pageImage, FULL_FRAME, size)));
-    return encodeJpeg(thumbnail, PREVIEW_JPEG_QUALITY);
-  });
-}
-
-export function renderAnalyzedPage(
-  page: AnalyzedPage,
-  appearance: PageAppearance,
-): Promise<RenderedPage> {
+/** Takes ownership of `pixels.data`. */
+export function encodePage(pixels: RgbaImage): Promise<RenderedPage> {
   return runWithDisposalAsync(async (track) => {
-    const pageImage = track(await drawPage(page, appearance));
+    const pageImage = track(createImage(pixels));
+    const thumbnailSize = limitPixelCount(pixels, THUMBNAIL_PIXEL_COUNT);
     const [image, thumbnail] = await Promise.all([
-      encodeJpeg(pageImage, PAGE_JPEG_QUALITY),
-      encodeThumbnail(pageImage),
+      encodePixels(pixels, PAGE_JPEG_QUALITY),
+      encodePixels(sampleQuad(pageImage, FULL_FRAME, thumbnailSize), PREVIEW_JPEG_QUALITY),
     ]);
     return { image, thumbnail };
   });
@@ -75,7 +69,7 @@ export function renderPage(
 ): Promise<RenderedPage> {
   return runWithDisposalAsync(async (track) => {
     const photo = track(await loadImage(originalUri));
-    return renderAnalyzedPage(analyzePage(photo, adjustments.corners, mode), adjustments);
+    return encodePage(await drawPage(analyzePage(photo, adjustments.corners, mode), adjustments));
   });
 }
 
@@ -90,7 +84,7 @@ export function renderFilterPreviews(
     const photo = track(createImage(sampleQuad(page.photo, corners, size)));
     const smallPage = { ...page, photo, corners: FULL_FRAME, size };
     async function renderPreview(filter: PageFilter): Promise<string> {
-      const preview = track(await drawPage(smallPage, { shadowRemoved, filter }));
+      const preview = track(createImage(await drawPage(smallPage, { shadowRemoved, filter })));
       return `data:image/jpeg;base64,${preview.encodeToBase64(ImageFormat.JPEG, PREVIEW_JPEG_QUALITY)}`;
     }
     return {

@@ -4,7 +4,7 @@ import { FULL_FRAME } from '@/core/geometry';
 import { createImage } from './pixels';
 import { renderShader } from './renderShader';
 import { createQuadShader } from './sampling';
-import { readPixels, runWithDisposalAsync } from './toolkit';
+import { runWithDisposalAsync } from './toolkit';
 
 /** Taller than one tile. */
 const SIZE = { width: 2, height: 700 };
@@ -32,7 +32,7 @@ it.each([
 
   const { data } = await runWithDisposalAsync(async (track) => {
     const shader = track(Skia.Shader.MakeColor(Skia.Color('white')));
-    return readPixels(track(await renderShader(shader, SIZE, SIZE)));
+    return renderShader(shader, SIZE, SIZE);
   });
 
   expect(new Set(data)).toEqual(new Set([255]));
@@ -46,7 +46,7 @@ it('joins its tiles without a seam', async () => {
 
   const output = await runWithDisposalAsync(async (track) => {
     const shader = track(createQuadShader(track(createImage({ ...size, data })), FULL_FRAME, size));
-    return readPixels(track(await renderShader(shader, size, size)));
+    return renderShader(shader, size, size);
   });
 
   expect(output.data.findIndex((value, index) => value !== data[index])).toBe(-1);

@@ -10,7 +10,7 @@ import type { RgbaImage } from '@/core/edges';
 import { FULL_FRAME, type Size } from '@/core/geometry';
 import { waitFor } from '@/core/task';
 import { runWithDisposal, runWithDisposalAsync } from './disposal';
-import { BYTES_PER_PIXEL, createCpuSurface, createImage, getImageSize, readArea } from './pixels';
+import { BYTES_PER_PIXEL, createCpuSurface, getImageSize, readArea } from './pixels';
 import { createQuadShader, fillRect } from './sampling';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
@@ -120,15 +120,15 @@ function renderOnCpu(shader: SkShader, size: Size): Promise<RgbaImage> {
 }
 
 /**
- * Evaluates `shader`, whose largest input image has `inputSize`, into an image that the caller
- * disposes of. It works in tiles and lets the UI handle events between their rows.
+ * Evaluates `shader`, whose largest input image has `inputSize`. It works in tiles and lets the UI
+ * handle events between their rows.
  */
 export async function renderShader(
   shader: SkShader,
   inputSize: Size,
   outputSize: Size,
-): Promise<SkImage> {
+): Promise<RgbaImage> {
   const fitsGpu = [inputSize, outputSize].every(fitsTexture);
   const gpuPixels = fitsGpu ? await renderOnGpu(shader, outputSize) : null;
-  return createImage(gpuPixels ?? (await renderOnCpu(shader, outputSize)));
+  return gpuPixels ?? renderOnCpu(shader, outputSize);
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { PageViewer } from '@/components/viewer/PageViewer';
 import { LoadingState } from '@/components/ui';
 import { getPageSide, type Draft, type DraftPage } from '@/core/capture';
+import { useFileUri } from '@/hooks/useFileUri';
 
 interface PagePreviewProps {
   draft: Draft;
@@ -11,6 +12,8 @@ interface PagePreviewProps {
 }
 
 export function PagePreview({ draft: { pages, mode }, page, isBusy, onSelect }: PagePreviewProps) {
+  // Resolved here, the URI is ready by the time the viewer has measured itself.
+  useFileUri(page.processedPath);
   return (
     <View style={styles.preview}>
       <PageViewer
