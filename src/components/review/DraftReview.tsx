@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { warmUpRecognition } from '@modules/recognition';
+import { useEarlyRecognition } from '@/hooks/useEarlyRecognition';
 import { Button, ScreenHeader } from '@/components/ui';
 import { isBackSideMissing, PAGE_LIMITS, type Draft, type DraftPage } from '@/core/capture';
 import { useDraftPageActions } from '@/hooks/useDraftPageActions';
@@ -21,9 +21,6 @@ import { PhotoSourceSheet } from './PhotoSourceSheet';
 import { ReviewNotices } from './ReviewNotices';
 import { SortablePageStrip } from './SortablePageStrip';
 
-/** Long enough for the first page to be displayed before the engines compete for the CPU. */
-const RECOGNITION_WARM_UP_DELAY_MS = 150;
-
 interface DraftReviewProps {
   draft: Draft;
   /** The user has already confirmed in Capture that the ID has no back. */
@@ -40,12 +37,7 @@ export function DraftReview({ draft, isBackSideSkipped }: DraftReviewProps) {
   const pageCount = useDraftPageCount(draft);
   const isImporting = usePhotoQueue(draft.id).controller !== null;
 
-  const hasPages = page !== undefined;
-  useEffect(() => {
-    if (!hasPages) return;
-    const timer = setTimeout(() => void warmUpRecognition(), RECOGNITION_WARM_UP_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [hasPages]);
+  useEarlyRecognition(draft);
 
   const requestNewPage = () => setPhotoRequest({});
   const requestRetake = () => setPhotoRequest({ replacedPageId: page?.id });
