@@ -14,7 +14,7 @@ const MARGINS: Record<'face' | 'barcode', { core: Margins; full: Margins }> = {
   // A face box runs from the brows to the chin; the portrait adds hair, ears and neck.
   face: {
     core: { side: 0.2, top: 0.35, bottom: 0.2 },
-    full: { side: 0.45, top: 0.75, bottom: 0.55 },
+    full: { side: 0.45, top: 0.75, bottom: 0.75 },
   },
   // A barcode's box can be a fifth short, and what is left may still decode.
   barcode: {
