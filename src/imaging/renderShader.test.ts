@@ -39,7 +39,7 @@ it.each([
 });
 
 it('joins its tiles without a seam', async () => {
-  const size = { width: 700, height: 600 };
+  const size = { width: 2100, height: 520 };
   const data = new Uint8Array(size.width * size.height * 4).map((_, index) =>
     index % 4 === 3 ? 255 : index % 251,
   );

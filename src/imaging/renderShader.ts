@@ -15,8 +15,8 @@ import { createQuadShader, fillRect } from './sampling';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */
 const MAX_TEXTURE_SIDE = 4096;
-/** Small, because CanvasKit rebuilds the mipmaps of the whole surface before every read. */
-const GPU_TILE_SIDE = 512;
+/** Each read waits for the GPU, and in CanvasKit also rebuilds the mipmaps of the whole surface. */
+const GPU_TILE_SIZE = { width: 2048, height: 512 };
 const CPU_BAND_HEIGHT = 128;
 const PROBE_RECT = { x: 0, y: 0, width: 1, height: 1 };
 
@@ -25,7 +25,7 @@ let gpuSurface: SkSurface | null = null;
 
 function getGpuSurface(): SkSurface | null {
   try {
-    return (gpuSurface ??= Skia.Surface.MakeOffscreen(GPU_TILE_SIDE, GPU_TILE_SIDE));
+    return (gpuSurface ??= Skia.Surface.MakeOffscreen(GPU_TILE_SIZE.width, GPU_TILE_SIZE.height));
   } catch {
     return null;
   }

@@ -18,7 +18,7 @@ export function PhotoQueueProgress({ draftId }: PhotoQueueProgressProps) {
       message={message}
       action={{ label: messages.common.cancel, onPress: () => confirmCancelPhotoQueue(draftId) }}
     >
-      <ProgressIndicator label={message} progress={progress} />
+      {progress.total > 1 && <ProgressIndicator label={message} progress={progress} />}
     </Notice>
   );
 }
