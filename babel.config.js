@@ -1,8 +1,6 @@
 module.exports = {
   presets: ['babel-preset-expo'],
   env: {
-    // Bundles only the Paper components that the app imports.
-    production: { plugins: ['react-native-paper/babel'] },
     // Jest cannot evaluate import().
     test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
   },

@@ -17,5 +17,9 @@ exports.createMetroConfig = (projectRoot, { blockedDirectories = [] } = {}) => {
   );
   // expo-sqlite imports its wasm file as an asset on the web.
   config.resolver.assetExts.push('wasm');
+  // Evaluates each module on first use, so launch runs only what Home needs.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
   return config;
 };
