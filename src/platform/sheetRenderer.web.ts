@@ -1,4 +1,4 @@
-import { createWorkerPool } from '@modules/recognition/src/web/workerPool';
+import { createWorkerPool } from '@/platform/workers/workerPool';
 import type { SheetRenderer } from './sheetRenderer.types';
 
 export const SHEET_CONCURRENCY = Math.min(3, navigator.hardwareConcurrency);

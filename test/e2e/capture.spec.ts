@@ -51,7 +51,7 @@ test('an ID is stored with one page once skipping its back is confirmed', async 
   await saveScan(page);
 
   await pressButton(page, 'Go back');
-  await expect(getVisibleText(page, /\b1 page\b/)).toBeVisible();
+  await expect(getVisibleText(page, /\b1\spage\b/)).toBeVisible();
 });
 
 test('a business card goes to Review after one photo', async ({ page }) => {

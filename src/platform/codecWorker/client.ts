@@ -1,4 +1,4 @@
-import { createWorkerClient } from '@modules/recognition/src/web/workerClient';
+import { createWorkerClient } from '@/platform/workers/workerClient';
 import type { Codec } from './codec.worker';
 
 /** The browser's own codecs, which use SIMD, unlike CanvasKit's, and leave the main thread free. */

@@ -7,7 +7,7 @@ import {
   type EncodedImage,
   type PhotoFile,
 } from '@/core/photos';
-import { createContext } from '@modules/recognition/src/web/canvas';
+import { createContext } from '@/platform/workers/canvas';
 
 type Bytes = Uint8Array<ArrayBuffer>;
 type Context = OffscreenCanvasRenderingContext2D;

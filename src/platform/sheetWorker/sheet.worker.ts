@@ -1,7 +1,7 @@
 import { expose, transfer } from 'comlink';
 import { composeSheet, encodeAtQuality, type DrawCommand, type TextCommand } from '@/core/export';
 import { findMissingGlyphs, GLYPH_PROBE_SIZE } from '@/core/watermark';
-import { createContext, decodeImage } from '@modules/recognition/src/web/canvas';
+import { createContext, decodeImage } from '@/platform/workers/canvas';
 import type { SheetRenderer } from '../sheetRenderer.types';
 import { removeJpegMetadata } from './removeJpegMetadata';
 

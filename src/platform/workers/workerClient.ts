@@ -1,5 +1,5 @@
 import { wrap, type Remote } from 'comlink';
-import { getAssetUrl } from './assets';
+import { getAssetUrl } from './assetUrl';
 
 /** Wasm memory never shrinks, so an unused worker is terminated to release it. */
 const IDLE_TIMEOUT_MS = 5 * 60_000;
