@@ -20,7 +20,9 @@ const SECURITY_HEADERS = {
 
 addPlugins([
   {
-    async handlerWillRespond({ response }) {
+    async handlerWillRespond({ request, response }) {
+      // A copied response would lose the browser's compiled-code cache.
+      if (request.destination === 'script') return response;
       const securedResponse = new Response(response.body, response);
       Object.entries(SECURITY_HEADERS).forEach(([name, value]) =>
         securedResponse.headers.set(name, value),
