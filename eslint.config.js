@@ -21,6 +21,11 @@ module.exports = defineConfig([
   expoConfig,
   { settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] } },
   { files: ['**/*.config.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
+  // Playwright requires a fixture's first parameter to be an object pattern.
+  {
+    files: ['test/e2e/**'],
+    rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] },
+  },
   {
     files: ['index.ts', '{app,src,modules}/**/*.{ts,tsx}'],
     ignores: TEST_FILES,
