@@ -21,14 +21,12 @@ export interface Paper extends Size {
 /** An A4 page with a heading and one text per line. A tab starts the right-hand column. */
 export function createTextPaper(heading: string, lines: string[] = []): Paper {
   const bodyTexts = lines.flatMap((line, lineIndex) =>
-    line
-      .split('\t')
-      .map((text, columnIndex) => ({
-        text,
-        x: 120 + columnIndex * 760,
-        y: 300 + lineIndex * 58,
-        size: 30,
-      })),
+    line.split('\t').map((text, columnIndex) => ({
+      text,
+      x: 120 + columnIndex * 760,
+      y: 300 + lineIndex * 58,
+      size: 30,
+    })),
   );
   return {
     width: 1240,

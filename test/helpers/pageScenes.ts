@@ -56,12 +56,10 @@ export function createPrint(color, top, bottom, lineHeight = 0.03) {
 /** Projects `layers`, in 0–1 of a paper, onto `corners` of the photo. */
 export function projectLayers(corners, layers) {
   const homography = createHomography(corners);
-  return layers
-    .flat()
-    .map(({ color, points }) => ({
-      color,
-      points: points.map((point) => projectPoint(homography, point)),
-    }));
+  return layers.flat().map(({ color, points }) => ({
+    color,
+    points: points.map((point) => projectPoint(homography, point)),
+  }));
 }
 
 export function renderScene(layers, size = SCENE_SIZE) {
