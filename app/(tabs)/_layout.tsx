@@ -19,6 +19,7 @@ export default function TabsLayout() {
       screenOptions={{
         headerShown: false,
         tabBarHideOnKeyboard: true,
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: palette.brandText,
         tabBarInactiveTintColor: palette.secondaryText,
         tabBarLabelStyle: textStyles.labelSmall,

@@ -35,6 +35,7 @@ export function HeaderBand({
               <AppText
                 role="heading"
                 variant="titleLarge"
+                maxFontSizeMultiplier={1.2}
                 color="onBrand"
                 numberOfLines={1}
                 style={styles.title}
