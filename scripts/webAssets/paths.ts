@@ -2,7 +2,7 @@ import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 export const PROJECT_ROOT = path.resolve(__dirname, '../..');
-export const PUBLIC_DIRECTORY = path.join(PROJECT_ROOT, 'public');
+const PUBLIC_DIRECTORY = path.join(PROJECT_ROOT, 'public');
 export const ENGINES_DIRECTORY = path.join(PUBLIC_DIRECTORY, 'engines');
 
 /** Copies files from node_modules into `outputDirectory`, under their base names. */

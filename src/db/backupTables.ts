@@ -33,11 +33,6 @@ const IMAGE_PATH_COLUMNS = ['originalPath', 'processedPath', 'thumbnailPath', 'p
 
 export const BACKUP_TABLE_NAMES = Object.keys({ ...LIBRARY_TABLE_KEYS, ...SCAN_TABLE_CONDITIONS });
 
-export async function listScanIds(reader: SqlReader): Promise<string[]> {
-  const rows = await reader.getAll<{ id: string }>('SELECT id FROM scans ORDER BY createdAt');
-  return rows.map(({ id }) => id);
-}
-
 export async function readLibraryTables(reader: SqlReader): Promise<RowsByTable> {
   const tables: RowsByTable = {};
   for (const table of Object.keys(LIBRARY_TABLE_KEYS))

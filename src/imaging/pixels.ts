@@ -6,11 +6,9 @@ import {
   type SkImage,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import type { RgbaImage } from '@/core/edges';
+import { BYTES_PER_PIXEL, type RgbaImage } from '@/core/edges';
 import type { Size } from '@/core/geometry';
 import { runWithDisposal } from './disposal';
-
-export const BYTES_PER_PIXEL = 4;
 
 // Skia copies opaque pixels as they are. Converting alpha is 40 times slower in CanvasKit.
 const PIXEL_FORMAT = { colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };

@@ -6,11 +6,11 @@ import {
   type SkShader,
   type SkSurface,
 } from '@shopify/react-native-skia';
-import type { RgbaImage } from '@/core/edges';
+import { BYTES_PER_PIXEL, type RgbaImage } from '@/core/edges';
 import { FULL_FRAME, type Size } from '@/core/geometry';
 import { waitFor } from '@/core/task';
 import { runWithDisposal, runWithDisposalAsync } from './disposal';
-import { BYTES_PER_PIXEL, createCpuSurface, getImageSize, readArea } from './pixels';
+import { createCpuSurface, getImageSize, readArea } from './pixels';
 import { createQuadShader, fillRect } from './sampling';
 
 /** The texture size that every supported GPU accepts. Skia draws nothing from a larger image. */

@@ -1,9 +1,9 @@
 import { ImageFormat, Skia } from '@shopify/react-native-skia';
-import { DETECTION_SIZE } from '@/core/edges';
+import { BYTES_PER_PIXEL, DETECTION_SIZE } from '@/core/edges';
 import { FULL_FRAME, limitSize } from '@/core/geometry';
 import type { PhotoFile } from '@/core/photos';
 import { decodePhoto } from './photoDecoder';
-import { BYTES_PER_PIXEL, createImage } from './pixels';
+import { createImage } from './pixels';
 import { processPhoto } from './processPhoto';
 import { preloadTexture } from './renderShader';
 import { sampleQuad } from './sampling';

@@ -1,4 +1,4 @@
-import { router } from 'expo-router';
+import { openShare } from '@/components/library/openShare';
 import { ActionRow } from '@/components/ui';
 import { navigateBack } from '@/hooks/navigateBack';
 import { useDeleteScans } from '@/hooks/useDeleteScans';
@@ -42,7 +42,7 @@ export function ScanActions({
           label: actions.share,
           icon: 'share-outline',
           primary: primaryAction === 'share',
-          onPress: () => router.navigate({ pathname: '/share', params: { ids: scanId } }),
+          onPress: () => openShare([scanId]),
         },
         { label: actions.edit, icon: 'crop-outline', onPress: () => editScan(scanId) },
         { label: actions.rename, icon: 'text-outline', onPress: onRename },

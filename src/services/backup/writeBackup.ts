@@ -1,6 +1,7 @@
 import { throwIfAborted } from '@/core/errors';
 import type { TaskOptions } from '@/core/task';
-import { listImagePaths, listScanIds, readLibraryTables, readScanTables } from '@/db/backupTables';
+import { listImagePaths, readLibraryTables, readScanTables } from '@/db/backupTables';
+import { listScanIds } from '@/db/library';
 import { STORAGE_FORMAT } from '@/db/migrate';
 import type { WriteBytes } from '@/platform/backupFile.types';
 import type { AppStorage } from '../storage';
@@ -16,7 +17,7 @@ export async function writeBackup(
   const { writeFrame } = await createFrameWriter(write, passphrase);
   // The transaction keeps background recognition from replacing a file before it is copied.
   await database.runTransaction(async (tx) => {
-    const scanIds = await listScanIds(tx);
+    const scanIds = await listScanIds(tx, { order: 'oldest' });
     await writeFrame(
       encodeRecord({
         storageFormat: STORAGE_FORMAT,

@@ -37,7 +37,7 @@ export async function shareScan(page, { purpose = 'flat rental', format = 'PDF' 
 }
 
 /** The pixels of each page of an exported PDF, JPEG or ZIP. */
-export async function readExportImages({ name, bytes }) {
+async function readExportImages({ name, bytes }) {
   if (name.endsWith('.pdf')) return (await readPdf(bytes)).pages.flatMap(({ images }) => images);
   const jpegs = name.endsWith('.zip') ? Object.values(unzipSync(bytes)) : [bytes];
   return Promise.all(jpegs.map(decodeJpeg));

@@ -1,4 +1,5 @@
 import { clampBox, normalizeBox, padBox, uniteBoxes, type Box, type Size } from '../../geometry';
+import { getSum } from '../../math';
 import type { Detail } from '../../model';
 import { CJK_CHARACTER } from '../../text/characters';
 import { findOverlappingSpans, type TextSpan } from '../../text/spans';
@@ -31,7 +32,7 @@ function estimateCharacterWidth(character: string): number {
 }
 
 function estimateTextWidth(text: string): number {
-  return Array.from(text).reduce((sum, character) => sum + estimateCharacterWidth(character), 0);
+  return getSum(Array.from(text, estimateCharacterWidth));
 }
 
 function getWordPartBox(word: LayoutLine['words'][number], span: TextSpan): Box {
